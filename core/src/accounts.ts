@@ -1,0 +1,31 @@
+import { textRule } from './rules';
+import { fold } from './text';
+
+export const DELETED_USER_NAME = 'Deleted user';
+export const SESSION_IDLE_DAYS = 60;
+export const MAX_FRIENDS = 2000;
+
+export const displayNameRule = textRule({ name: 'A name', min: 2, max: 40 });
+
+export const handleRule = textRule({
+  name: 'A handle',
+  min: 3,
+  max: 20,
+  tidy: (typed) => fold(typed).replace(/^@ ?/, ''),
+  shape: { pattern: /^[a-z0-9_]+$/, message: 'A handle can only have the letters a to z, digits and _' },
+});
+
+export const emailRule = textRule({
+  name: 'The e-mail address',
+  max: 254,
+  tidy: fold,
+  shape: { pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/, message: 'An e-mail address looks like name@example.com' },
+});
+
+export const passwordRule = textRule({
+  name: 'A password',
+  min: 8,
+  max: 200,
+  // Keyboards differ in how they compose accents; nothing else about a password may change.
+  tidy: (typed) => typed.normalize('NFKC'),
+});

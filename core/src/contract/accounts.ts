@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { displayNameRule, emailRule, handleRule, passwordRule } from '../accounts';
+import { isoTime, text, type RouteTable } from './common';
+
+const visibility = z.enum(['public', 'private']);
+
+export const sessionAnswer = z.object({
+  token: z.string(),
+  user: z.object({ id: z.string(), authSubject: z.string(), handle: z.string().nullable() }),
+});
+export type SessionAnswer = z.output<typeof sessionAnswer>;
+
+const me = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  /** A guest came by an event's link and has no account. */
+  kind: z.enum(['member', 'guest']),
+  /** Null until the profile is set up. */
+  handle: z.string().nullable(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  visibility,
+  homeLat: z.number().nullable(),
+  homeLng: z.number().nullable(),
+  countryCode: z.string().nullable(),
+  inviteCode: z.string(),
+  inviteUrl: z.string(),
+  createdAt: isoTime,
+});
+export type Me = z.output<typeof me>;
+
+export const accountRoutes = {
+  'POST /auth/email': {
+    summary: 'Sign in, or with `create` sign up',
+    body: z.object({ email: text(emailRule), password: text(passwordRule), create: z.boolean().optional() }),
+    answer: sessionAnswer,
+  },
+  'DELETE /session': { summary: 'Sign out' },
+  'GET /me': { summary: 'My profile', answer: me },
+  'PATCH /me': {
+    summary: 'Change my profile',
+    body: z
+      .object({
+        displayName: text(displayNameRule),
+        handle: text(handleRule),
+        visibility,
+        countryCode: z
+          .string()
+          .trim()
+          .toUpperCase()
+          .regex(/^[A-Z]{2}$/, 'A country code has two letters, such as DE'),
+        homeLat: z.number().min(-90).max(90).nullable(),
+        homeLng: z.number().min(-180).max(180).nullable(),
+      })
+      .partial()
+      .refine((body) => typeof body.homeLat === typeof body.homeLng, 'homeLat and homeLng go together'),
+    answer: me,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { DIETS, MAX_EXTRA_GUESTS, MAX_GUESTS, RSVP_VALUES } from '../events';
+import { descriptionRule, placeRule, titleRule } from '../rules';
+import {
+  id,
+  idList,
+  isoTime,
+  optionalText,
+  pageAnswer,
+  pageQuery,
+  person,
+  spanFields,
+  text,
+  timeZone,
+  validSpan,
+  type RouteTable,
+} from './common';
+
+const rsvp = z.enum(RSVP_VALUES);
+const diets = z.array(z.enum(DIETS));
+
+const guest = person.extend({
+  rsvp: rsvp.nullable(),
+  extraGuests: z.number(),
+  hasAccount: z.boolean(),
+  /** Only for the host, and for the guest themselves. */
+  diets: diets.optional(),
+  dietsShared: z.boolean().optional(),
+});
+export type Guest = z.output<typeof guest>;
+
+const eventBasics = z.object({
+  id: z.string(),
+  hostId: z.string(),
+  host: person,
+  /** I have the host's powers. */
+  canManage: z.boolean(),
+  planId: z.string().nullable(),
+  groupId: z.string().nullable(),
+  title: z.string(),
+  startsAt: isoTime,
+  endsAt: isoTime,
+  timeZone: z.string(),
+  placeName: z.string().nullable(),
+  state: z.enum(['upcoming', 'past', 'cancelled']),
+  myRsvp: rsvp.nullable(),
+  headcount: z.number(),
+});
+export type EventBasics = z.output<typeof eventBasics>;
+
+export const eventAnswer = eventBasics.extend({
+  description: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  guests: z.array(guest),
+});
+export type EventDetail = z.output<typeof eventAnswer>;
+
+const eventSummary = eventBasics.extend({
+  /** The first few guests who are going. */
+  faces: z.array(person),
+  bring: z.object({
+    total: z.number(),
+    covered: z.number(),
+    mine: z.array(z.object({ label: z.string(), quantity: z.number(), unit: z.string().nullable() })),
+  }),
+});
+export type EventSummary = z.output<typeof eventSummary>;
+
+const editable = z.object({
+  title: text(titleRule),
+  ...spanFields,
+  timeZone,
+  placeName: optionalText(placeRule),
+  description: optionalText(descriptionRule),
+});
+
+export const eventRoutes = {
+  'GET /events': {
+    summary: 'My upcoming events, soonest first, or my past ones, latest first',
+    query: z.object({ when: z.enum(['upcoming', 'past']).default('upcoming'), ...pageQuery }),
+    answer: z.object({ events: z.array(eventSummary), ...pageAnswer }),
+  },
+  'POST /events': {
+    summary: 'Make an event for a date that is already known',
+    body: editable.extend({ id: id.optional(), guestIds: idList(MAX_GUESTS).optional() }).check(validSpan),
+    answer: eventAnswer,
+  },
+  'GET /events/:id': { summary: 'An event with its guests', answer: eventAnswer },
+  'PATCH /events/:id': { summary: 'Edit an event', body: editable.partial(), answer: eventAnswer },
+  'POST /events/:id/cancel': { summary: 'Cancel an event', answer: eventAnswer },
+  'POST /events/:id/guests': {
+    summary: 'Invite friends',
+    body: z.object({ guestIds: idList(MAX_GUESTS) }),
+    answer: eventAnswer,
+  },
+  'DELETE /events/:id/guests/:userId': { summary: 'Remove a guest' },
+  'POST /events/:id/rsvp': {
+    summary: 'Answer an invitation. With `userId`, the host answers for a guest without an account.',
+    body: z.object({
+      value: rsvp,
+      extraGuests: z
+        .int()
+        .min(0)
+        .max(MAX_EXTRA_GUESTS, `A guest can bring up to ${MAX_EXTRA_GUESTS} more`)
+        .optional(),
+      diets: diets.max(DIETS.length).optional(),
+      dietsShared: z.boolean().optional(),
+      userId: id.optional(),
+    }),
+  },
+} satisfies RouteTable;

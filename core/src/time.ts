@@ -1,0 +1,69 @@
+import moment from 'moment-timezone';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const MAX_SPAN_DAYS = 90;
+
+/** An ISO 8601 string, as the API has it, or epoch milliseconds, as the database has it. */
+export type Instant = string | number;
+
+export interface Span<T extends Instant = string> {
+  startsAt: T;
+  endsAt: T;
+}
+
+export function toIso(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+export function toMillis(instant: Instant): number {
+  return typeof instant === 'number' ? instant : Date.parse(instant);
+}
+
+export function isoSpan({ startsAt, endsAt }: Span<Instant>): Span {
+  return { startsAt: toIso(startsAt), endsAt: toIso(endsAt) };
+}
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.zone(name) !== null;
+}
+
+export function deviceTimeZone(): string {
+  return moment.tz.guess();
+}
+
+export function inZone(instant: Instant, timeZone: string): moment.Moment {
+  return moment.tz(toMillis(instant), timeZone);
+}
+
+export function spanProblem({ startsAt, endsAt }: Span<Instant>): string | null {
+  const length = toMillis(endsAt) - toMillis(startsAt);
+  if (length <= 0) return 'The end must come after the start';
+  return length > MAX_SPAN_DAYS * DAY ? `It can last up to ${MAX_SPAN_DAYS} days` : null;
+}
+
+/** A time as people pick it: days as YYYY-MM-DD and clock times as HH:mm, in no particular zone. */
+export interface WallSpan {
+  day: string;
+  start: string;
+  end: string;
+  /** Left out, an end at or before the start means the next day. */
+  endDay?: string;
+}
+
+export function fromWallSpan({ day, start, end, endDay }: WallSpan, timeZone: string): Span {
+  const overnight = end <= start ? 1 : 0;
+  const lastDay = endDay ?? moment.utc(day).add(overnight, 'day').format('YYYY-MM-DD');
+  return {
+    startsAt: moment.tz(`${day}T${start}`, timeZone).toISOString(),
+    endsAt: moment.tz(`${lastDay}T${end}`, timeZone).toISOString(),
+  };
+}
+
+export function toWallSpan({ startsAt, endsAt }: Span<Instant>, timeZone: string): WallSpan {
+  const [from, to] = [inZone(startsAt, timeZone), inZone(endsAt, timeZone)];
+  const wall = { day: from.format('YYYY-MM-DD'), start: from.format('HH:mm'), end: to.format('HH:mm') };
+  const endIsImplied = toMillis(fromWallSpan(wall, timeZone).endsAt) === to.valueOf();
+  return endIsImplied ? wall : { ...wall, endDay: to.format('YYYY-MM-DD') };
+}

@@ -1,0 +1,14 @@
+/**
+ * Names something that can change, such as `bring:<event id>` or `inbox`. The server hints at topics after a
+ * write, and the app refetches the reads that list them.
+ */
+export type Topic = string;
+
+/** A topic without an id covers every topic of its kind, on either side. */
+export function topicsOverlap(a: Topic, b: Topic): boolean {
+  return a === b || a.startsWith(`${b}:`) || b.startsWith(`${a}:`);
+}
+
+/** The socket's subprotocol. Browsers cannot set headers, so they offer their token as a second one. */
+export const SOCKET_PROTOCOL = 'social-plans';
+export const SOCKET_SIGNED_OUT = 4401;
