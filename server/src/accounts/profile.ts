@@ -1,0 +1,40 @@
+import { roundCoordinate, toIso } from '@social-plans/core';
+import type { Me, ParsedBody } from '@social-plans/core/contract';
+import { isDuplicate } from '../db/failures';
+import { touchEventsOf } from '../events/guests';
+import { friendIdsOf } from '../friends/queries';
+import type { Reader, WriteContext } from '../http/context';
+import { conflict } from '../http/refusals';
+import { inviteUrl, loadUser } from './users';
+
+export async function describeMe(ctx: Reader, userId: string): Promise<Me> {
+  const user = (await loadUser(ctx, userId))!;
+  return {
+    ...user,
+    kind: user.kind === 'guest' ? 'guest' : 'member',
+    inviteUrl: inviteUrl(ctx.services, user.inviteCode),
+    createdAt: toIso(user.createdAt),
+  };
+}
+
+export async function changeProfile(ctx: WriteContext, changes: ParsedBody<'PATCH /me'>): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  const { homeLat, homeLng } = changes;
+  await ctx.db
+    .updateTable('users')
+    .set({
+      ...changes,
+      homeLat: homeLat && roundCoordinate(homeLat),
+      homeLng: homeLng && roundCoordinate(homeLng),
+    })
+    .where('id', '=', ctx.me.id)
+    .execute()
+    .catch((error: unknown) => {
+      throw isDuplicate(error)
+        ? conflict('handle_taken', 'That handle is taken', { field: 'handle' })
+        : error;
+    });
+  ctx.hint([ctx.me.id], 'me');
+  ctx.hint(await friendIdsOf(ctx, ctx.me.id), 'friends');
+  if (changes.displayName) await touchEventsOf(ctx, ctx.me.id);
+}

@@ -1,0 +1,24 @@
+import { myself, read, write, type Handler } from '../http/handlers';
+import { endSessions } from '../http/sessions';
+import { emailSignIn } from './emailSignIn';
+import { changeProfile, describeMe } from './profile';
+
+export const accountHandlers: Handler[] = [
+  emailSignIn,
+  write('DELETE /session', {
+    openToGuests: true,
+    keepsNoReceipt: true,
+    access: myself,
+    run: (ctx, me) => endSessions(ctx, me.id, me.tokenHash),
+  }),
+  read('GET /me', { openToGuests: true, access: myself, run: (ctx, me) => describeMe(ctx, me.id) }),
+  write('PATCH /me', {
+    // The answer holds the invite link. Sending the same change twice does no harm.
+    keepsNoReceipt: true,
+    access: myself,
+    async run(ctx, me, { body }) {
+      await changeProfile(ctx, body);
+      return describeMe(ctx, me.id);
+    },
+  }),
+];

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { Row } from '../db/tables';
+import type { Services, Writer } from '../http/context';
+import { parentLoader } from '../http/parents';
+import { newLinkCode } from '../http/secrets';
+
+export type User = Row<'users'>;
+
+export const loadUser = parentLoader('users');
+
+/** Select these from a join with `users` to get the contract's `person`. */
+export const PERSON_COLUMNS = ['users.id as userId', 'users.displayName', 'users.photoUrl'] as const;
+
+export function createUser(
+  { db, now }: Writer,
+  kind: 'member' | 'guest',
+  displayName: string = 'New member',
+): Promise<User> {
+  return db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      kind,
+      authSubject: randomUUID(),
+      displayName,
+      visibility: 'private',
+      inviteCode: newLinkCode(),
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function inviteUrl(services: Services, inviteCode: string): string {
+  return `${services.publicUrl()}/app/invite/${inviteCode}`;
+}

@@ -1,0 +1,87 @@
+import fastifyHelmet from '@fastify/helmet';
+import fastifyRateLimit from '@fastify/rate-limit';
+import fastifySwagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import manifest from '../../package.json' with { type: 'json' };
+import { handlers } from './handlers';
+import type { Services } from './http/context';
+import { replyWithError } from './http/errorReplies';
+import { mountHandlers } from './http/mount';
+import { notFound } from './http/refusals';
+import { serveWebApp } from './http/webApp';
+import { serveSockets } from './live/sockets';
+
+// A paste of 1,000 full items in a three-byte script, with room to spare.
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parse(request, body, done),
+  );
+}
+
+async function protectPages(app: FastifyInstance, overHttps: boolean): Promise<void> {
+  await app.register(fastifyHelmet, {
+    // A phone on the local network uses plain HTTP, which these would break.
+    strictTransportSecurity: overHttps,
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+}
+
+export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
+  const { LOG_LEVEL, TRUST_PROXY, PUBLIC_URL } = services.settings;
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: TRUST_PROXY,
+    frameworkErrors: replyWithError,
+    // URLs hold link codes, so the log names only the route.
+    logger: {
+      level: LOG_LEVEL,
+      serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions?.url }) },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(notFound('page'), request, reply));
+  acceptEmptyJson(app);
+
+  await app.register(fastifyRateLimit, { global: false, cache: 100_000 });
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Social Plans', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await serveSockets(app, services);
+
+  app.get('/health', { schema: { summary: 'Answers once the server is ready' } }, async () => {
+    await services.database.db.selectFrom('users').select('id').limit(1).execute();
+    return { status: 'ok' };
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  mountHandlers(app, services, handlers);
+  await app.register(async (pages) => {
+    await protectPages(pages, PUBLIC_URL?.startsWith('https:') ?? false);
+    await serveWebApp(pages, webRoot);
+  });
+  return app;
+}

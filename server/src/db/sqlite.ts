@@ -1,0 +1,79 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { localBus } from './localBus';
+import type { Tables } from './tables';
+import type { Database, Db } from './types';
+
+const MOST_WRITES_PER_COMMIT = 128;
+
+interface WaitingWrite {
+  work: (tx: Db) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+export function openSqlite(file: string): Database {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  const run = (sql: string): unknown => statements.memo(sql).run();
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({
+      database: { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() },
+    }),
+  });
+
+  const waiting: WaitingWrite[] = [];
+
+  // Writes that arrive together share one fsync. A savepoint each keeps one refusal from undoing the others.
+  async function commitTogether(tx: Db, writes: WaitingWrite[]): Promise<void> {
+    const answers: (() => void)[] = [];
+    try {
+      run('begin immediate');
+      for (const { work, resolve, reject } of writes) {
+        run('savepoint one_write');
+        try {
+          const result = await work(tx);
+          answers.push(() => resolve(result));
+        } catch (error) {
+          // SQLite ends the whole transaction on some errors, such as a full disk.
+          if (!sqlite.inTransaction) throw error;
+          run('rollback to one_write');
+          answers.push(() => reject(error));
+        }
+        run('release one_write');
+      }
+      run('commit');
+    } finally {
+      if (sqlite.inTransaction) run('rollback');
+    }
+    for (const answer of answers) answer();
+  }
+
+  function commitWaiting(): void {
+    const writes = waiting.splice(0, MOST_WRITES_PER_COMMIT);
+    if (waiting.length > 0) setImmediate(commitWaiting);
+    db.connection()
+      .execute((tx) => commitTogether(tx, writes))
+      .catch((error: unknown) => writes.forEach(({ reject }) => reject(error)));
+  }
+
+  return {
+    db,
+    bus: localBus(),
+    transact: <Result>(work: (tx: Db) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        if (waiting.push({ work, resolve: resolve as WaitingWrite['resolve'], reject }) === 1) {
+          setImmediate(commitWaiting);
+        }
+      }),
+    close: () => db.destroy(),
+  };
+}

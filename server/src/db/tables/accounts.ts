@@ -1,0 +1,52 @@
+import type { Generated } from 'kysely';
+import type { Flag } from '../flag';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    version: Generated<number>;
+    kind: 'member' | 'guest' | 'deleted';
+    authSubject: string;
+    handle: string | null;
+    displayName: string;
+    photoUrl: string | null;
+    visibility: 'public' | 'private';
+    homeLat: number | null;
+    homeLng: number | null;
+    countryCode: string | null;
+    inviteCode: string;
+    createdAt: number;
+  };
+  passwords: { email: string; userId: string; hash: string };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    /** A session from a personal link opens this event and no other. */
+    onlyEventId: string | null;
+    lastUsedAt: number;
+  };
+  receipts: { userId: string; key: string; requestHash: string; answer: string; createdAt: number };
+  friendships: {
+    id: string;
+    /** Both ids in order, so that two people have one row whoever asked. */
+    pair: string;
+    requesterId: string;
+    addresseeId: string;
+    status: 'pending' | 'accepted' | 'declined';
+    /** The requester cancelled a request that, unknown to them, was declined. */
+    withdrawn: Generated<Flag>;
+    createdAt: number;
+  };
+  notifications: {
+    id: string;
+    userId: string;
+    kind: string;
+    actorId: string | null;
+    text: string;
+    path: string;
+    subjectId: string | null;
+    onceKey: string | null;
+    read: Generated<Flag>;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,1 @@
+export type EventLinkTables = Record<never, never>;

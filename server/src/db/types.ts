@@ -1,0 +1,21 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** Carries small JSON messages to every server process, this one included. */
+export interface Bus {
+  publish(channel: string, message: unknown): void;
+  subscribe<Message>(channel: string, listener: (message: Message) => void): void;
+}
+
+/** Published locally after a time in which messages from other processes may have been missed. */
+export const BUS_GAP = 'gap';
+
+export interface Database {
+  db: Db;
+  bus: Bus;
+  /** Resolves once the work is durable. `work` may run again after a deadlock, and must do only database work. */
+  transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

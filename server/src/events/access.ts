@@ -1,0 +1,69 @@
+import { eventState, type EventState } from '@social-plans/core';
+import { precompiled } from '../db/precompiled';
+import type { Row } from '../db/tables';
+import type { ReadContext } from '../http/context';
+import { parentLoader } from '../http/parents';
+import { conflict, forbidden, notFound } from '../http/refusals';
+
+export type EventRow = Row<'events'>;
+
+/** An event that the caller may see, with their place in it. */
+export interface EventAccess {
+  event: EventRow;
+  guest: Row<'eventGuests'>;
+  canManage: boolean;
+}
+
+export const loadEvent = parentLoader('events');
+
+const guestRow = precompiled((db, { eventId, userId }: { eventId: string; userId: string }) =>
+  db
+    .selectFrom('eventGuests')
+    .selectAll()
+    .where('eventId', '=', eventId)
+    .where('userId', '=', userId)
+    .where('removed', '=', 0),
+);
+
+export async function eventAsGuest(ctx: ReadContext, eventId: string): Promise<EventAccess> {
+  const inScope = (ctx.me.onlyEventId ?? eventId) === eventId;
+  const event = inScope ? await loadEvent(ctx, eventId) : undefined;
+  const [guest] = event ? await guestRow(ctx.db, { eventId, userId: ctx.me.id }) : [];
+  if (!event || !guest) throw notFound('event');
+  return { event, guest, canManage: event.managerId === ctx.me.id };
+}
+
+export async function eventAsHost(ctx: ReadContext, eventId: string): Promise<EventAccess> {
+  const access = await eventAsGuest(ctx, eventId);
+  if (!access.canManage) throw forbidden('Only the host can do that');
+  return access;
+}
+
+/** The guest whom a write is for: myself, or one without an account for whom the host acts. */
+export async function guestActedFor(
+  ctx: ReadContext,
+  { event, guest, canManage }: EventAccess,
+  userId: string | undefined,
+): Promise<Row<'eventGuests'>> {
+  if (!userId || userId === ctx.me.id) return guest;
+  if (!canManage) throw forbidden('Only the host can do that for someone else');
+  const [other] = await guestRow(ctx.db, { eventId: event.id, userId });
+  if (!other) throw notFound('guest');
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('kind')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (user.kind !== 'guest') throw forbidden('Guests with an account do that themselves');
+  return other;
+}
+
+export function stateOf(event: Pick<EventRow, 'cancelled' | 'endsAt'>, now: number): EventState {
+  return eventState(event.cancelled === 1, event.endsAt, now);
+}
+
+export function requireUpcoming(event: EventRow, now: number): void {
+  const state = stateOf(event, now);
+  if (state === 'cancelled') throw conflict('event_cancelled', `${event.title} was cancelled`);
+  if (state === 'past') throw conflict('event_over', `${event.title} is over`);
+}

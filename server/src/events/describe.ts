@@ -1,0 +1,37 @@
+import { headcountOf, isoSpan, type Diet } from '@social-plans/core';
+import type { EventDetail, Guest } from '@social-plans/core/contract';
+import { loadUser } from '../accounts/users';
+import type { ReadContext } from '../http/context';
+import { eventAsGuest, stateOf, type EventAccess } from './access';
+import { guestsOf, type GuestWithName } from './guests';
+
+function describeGuest({ diets, dietsShared, kind, ...guest }: GuestWithName, showDiets: boolean): Guest {
+  const needs = showDiets && { diets: JSON.parse(diets) as Diet[], dietsShared: dietsShared === 1 };
+  return { ...guest, hasAccount: kind !== 'guest', ...needs };
+}
+
+export async function describeEvent(
+  ctx: ReadContext,
+  { event, guest, canManage }: EventAccess,
+): Promise<EventDetail> {
+  const guests = await guestsOf(ctx, event.id);
+  const host = guests.find(({ userId }) => userId === event.hostId) ?? {
+    ...(await loadUser({ ...ctx, writing: false }, event.hostId))!,
+    userId: event.hostId,
+  };
+  return {
+    ...event,
+    ...isoSpan(event),
+    host,
+    canManage,
+    state: stateOf(event, ctx.now),
+    myRsvp: guest.rsvp,
+    headcount: headcountOf(guests),
+    guests: guests.map((each) => describeGuest(each, canManage || each.userId === ctx.me.id)),
+  };
+}
+
+/** The event as it stands after a write. */
+export async function describeEventById(ctx: ReadContext, eventId: string): Promise<EventDetail> {
+  return describeEvent(ctx, await eventAsGuest({ ...ctx, writing: false }, eventId));
+}

@@ -1,0 +1,73 @@
+import { MAX_GUESTS, type Topic } from '@social-plans/core';
+import { PERSON_COLUMNS } from '../accounts/users';
+import { precompiled } from '../db/precompiled';
+import type { Row } from '../db/tables';
+import type { Reader, Writer } from '../http/context';
+import { overLimit } from '../http/refusals';
+
+const guestsOfEvent = precompiled((db, { eventId }: { eventId: string }) =>
+  db
+    .selectFrom('eventGuests')
+    .innerJoin('users', 'users.id', 'eventGuests.userId')
+    .select([...PERSON_COLUMNS, 'users.kind', 'via', 'rsvp', 'extraGuests', 'diets', 'dietsShared'])
+    .where('eventId', '=', eventId)
+    .where('removed', '=', 0)
+    .orderBy('eventGuests.createdAt')
+    .orderBy('eventGuests.userId'),
+);
+
+export type GuestWithName = Awaited<ReturnType<typeof guestsOfEvent>>[number];
+
+export function guestsOf({ db }: Reader, eventId: string): Promise<GuestWithName[]> {
+  return guestsOfEvent(db, { eventId });
+}
+
+const guestIds = precompiled((db, { eventId }: { eventId: string }) =>
+  db.selectFrom('eventGuests').select('userId').where('eventId', '=', eventId).where('removed', '=', 0),
+);
+
+export async function guestIdsOf({ db }: Reader, eventId: string): Promise<string[]> {
+  return (await guestIds(db, { eventId })).map(({ userId }) => userId);
+}
+
+/** Everything about an event that its guests' apps may hold. The list's amounts follow its guests and its time. */
+export function eventTopics(eventId: string): Topic[] {
+  return [`event:${eventId}`, `bring:${eventId}`];
+}
+
+export async function hintEventChanged(ctx: Writer, eventId: string): Promise<void> {
+  ctx.hint(await guestIdsOf(ctx, eventId), ...eventTopics(eventId));
+}
+
+/** Adds those who are not guests now, removed ones included, and returns them. The event must be locked. */
+export async function addGuests(
+  ctx: Writer,
+  eventId: string,
+  userIds: string[],
+  via: Row<'eventGuests'>['via'],
+): Promise<string[]> {
+  const present = new Set(await guestIdsOf(ctx, eventId));
+  const added = userIds.filter((userId) => !present.has(userId));
+  if (added.length === 0) return added;
+  if (present.size + added.length > MAX_GUESTS)
+    throw overLimit(`An event can have up to ${MAX_GUESTS} guests`);
+  await ctx.db
+    .insertInto('eventGuests')
+    .values(added.map((userId) => ({ eventId, userId, via, createdAt: ctx.now })))
+    .onConflict((clash) => clash.columns(['eventId', 'userId']).doUpdateSet({ removed: 0, via }))
+    .execute();
+  ctx.hint([...present, ...added], ...eventTopics(eventId));
+  return added;
+}
+
+/** Raises the version of every event that shows this person, after their name or photo changed. */
+export async function touchEventsOf(ctx: Writer, userId: string): Promise<void> {
+  const theirEvents = ctx.db.selectFrom('eventGuests').select('eventId').where('userId', '=', userId);
+  const touched = await ctx.db
+    .updateTable('events')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .where('id', 'in', theirEvents)
+    .returning(['id', 'endsAt'])
+    .execute();
+  for (const { id, endsAt } of touched) if (endsAt > ctx.now) await hintEventChanged(ctx, id);
+}

@@ -1,0 +1,47 @@
+import type { Diet, RsvpValue } from '@social-plans/core';
+import { flag } from '../db/flag';
+import type { Writer } from '../http/context';
+import type { EventRow } from './access';
+import { eventTopics, hintEventChanged } from './guests';
+
+interface RsvpChange {
+  value: RsvpValue;
+  extraGuests?: number;
+  diets?: Diet[];
+  dietsShared?: boolean;
+}
+
+/** Stores a guest's answer. The event must be locked. */
+export async function recordRsvp(
+  ctx: Writer,
+  event: EventRow,
+  userId: string,
+  change: RsvpChange,
+): Promise<void> {
+  const { value, extraGuests, diets, dietsShared } = change;
+  await ctx.db
+    .updateTable('eventGuests')
+    .set((eb) => ({
+      rsvp: value,
+      answeredAt: eb.case().when('rsvp', '=', value).then(eb.ref('answeredAt')).else(ctx.now).end(),
+      extraGuests,
+      diets: diets && JSON.stringify([...new Set(diets)]),
+      dietsShared: dietsShared === undefined ? undefined : flag(dietsShared),
+    }))
+    .where('eventId', '=', event.id)
+    .where('userId', '=', userId)
+    .execute();
+  await hintEventChanged(ctx, event.id);
+}
+
+/** Ends someone's place at an event, whether the host removed them or they left. The event must be locked. */
+export async function dropGuest(ctx: Writer, event: EventRow, userId: string): Promise<void> {
+  await ctx.db
+    .updateTable('eventGuests')
+    .set({ removed: 1, rsvp: null, answeredAt: null, extraGuests: 0, diets: '[]', dietsShared: 0 })
+    .where('eventId', '=', event.id)
+    .where('userId', '=', userId)
+    .execute();
+  ctx.hint([userId], ...eventTopics(event.id));
+  await hintEventChanged(ctx, event.id);
+}

@@ -1,0 +1,23 @@
+import { precompiled } from '../db/precompiled';
+import type { ReadContext, Reader } from '../http/context';
+import { forbidden } from '../http/refusals';
+
+const friendIds = precompiled((db, { userId }: { userId: string }) => {
+  const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
+  return accepted
+    .select('addresseeId as id')
+    .where('requesterId', '=', userId)
+    .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
+});
+
+export async function friendIdsOf({ db }: Reader, userId: string): Promise<string[]> {
+  return (await friendIds(db, { userId })).map(({ id }) => id);
+}
+
+/** Returns the ids without my own, or refuses if one of them is not a friend. */
+export async function onlyFriends(ctx: ReadContext, userIds: string[]): Promise<string[]> {
+  const others = userIds.filter((id) => id !== ctx.me.id);
+  const friends = new Set(others.length > 0 ? await friendIdsOf(ctx, ctx.me.id) : []);
+  if (others.some((id) => !friends.has(id))) throw forbidden('You can only pick people who are your friends');
+  return others;
+}

@@ -1,0 +1,41 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDuplicate, isOutage } from '../db/failures';
+import { badInput, conflict, Refusal } from './refusals';
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.');
+    const message = issue.message ?? 'Invalid input';
+    // Our own messages name their field; zod's do not.
+    return badInput(field, field && /^(Invalid|Too )/.test(message) ? `${field}: ${message}` : message);
+  }
+  if (error.statusCode === 413)
+    return new Refusal(413, 'too_large', 'That is more than one request can carry');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, 'bad_input', error.message);
+  if (isDuplicate(error)) return conflict('already_exists', 'That already exists');
+  if (isOutage(error)) {
+    return new Refusal(
+      503,
+      'unavailable',
+      "The server's storage is full or out of reach. Try again shortly.",
+    );
+  }
+  return new Refusal(500, 'internal', 'Something went wrong on the server');
+}
+
+export function replyWithError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, details } = asRefusal(error as FastifyError);
+  // Only the stack: a database error's other fields can quote what users stored.
+  if (status >= 500) request.log.error({ route: request.routeOptions.url, stack: error.stack }, code);
+  void reply
+    .status(status)
+    .type('application/json')
+    .send(JSON.stringify({ error: { code, message, details } }));
+}

@@ -1,0 +1,75 @@
+import { errorAnswer, routes, type RouteSchemas } from '@social-plans/core/contract';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Services, Viewer } from './context';
+import { RawAnswer, type Handler } from './handlers';
+import { limiter, PER_ADDRESS, PER_USER } from './rateLimits';
+import { forbidden, notFound, signedOut } from './refusals';
+import { bearerToken, findViewer } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+const NO_FIELDS = z.object({});
+const JSON_HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };
+
+function schemaOf({ route, audience }: Handler): FastifySchema {
+  const { summary, query, body, answer = NO_FIELDS } = routes[route] as RouteSchemas;
+  return {
+    summary,
+    security: audience === 'anyone' ? [] : [{ session: [] }],
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { 200: answer, default: errorAnswer },
+  };
+}
+
+function checkParams(params: Record<string, string>): void {
+  for (const [name, value] of Object.entries(params)) {
+    if (!/^[\w-]{1,64}$/.test(value)) throw notFound('page');
+    if (/id$/i.test(name)) params[name] = value.toLowerCase();
+  }
+}
+
+/** Serves the handlers, each behind its session check and its rate limits. */
+export function mountHandlers(app: FastifyInstance, services: Services, handlers: Handler[]): void {
+  const scale = services.settings.RATE_LIMIT_SCALE;
+  const limitUser = limiter(app, scale, PER_USER);
+  const limitAddress = limiter(app, scale, PER_ADDRESS);
+  app.decorateRequest('viewer', null);
+
+  for (const handler of handlers) {
+    const [method, url] = handler.route.split(' ') as [string, string];
+    const ownLimits = handler.limits.map((limit) => limiter(app, scale, limit));
+
+    app.route({
+      method,
+      url,
+      schema: schemaOf(handler),
+      // Before the body is read, so that a stranger cannot make us parse one.
+      async onRequest(request, reply) {
+        const viewer = (request.viewer = await findViewer(services, bearerToken(request.headers)));
+        if (handler.audience === 'anyone') return limitAddress(request, reply);
+        if (!viewer) throw signedOut();
+        if (viewer.kind === 'guest' && handler.audience === 'members')
+          throw forbidden('This needs an account');
+        return limitUser(request, reply);
+      },
+      preValidation(request, _reply, done) {
+        checkParams(request.params as Record<string, string>);
+        request.body ??= {};
+        done();
+      },
+      async handler(request, reply) {
+        for (const limit of ownLimits) await limit(request, reply);
+        const answer = await handler.answer(services, request, request.viewer);
+        void reply.headers(JSON_HEADERS);
+        if (!(answer instanceof RawAnswer)) return reply.send(answer);
+        return reply.headers(answer.headers).send(answer.payload);
+      },
+    });
+  }
+}

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { notFound, Refusal } from './refusals';
+
+const HIDDEN = { schema: { hide: true } };
+// Expo puts a hash of the content in the name of every file in these folders.
+const NEVER_CHANGES = /^(_expo|assets)\//;
+
+/** Serves the app's web export under /app. Any path that is not a file is one of the app's own pages. */
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, { root, serve: false, preCompressed: true, suppressWarning: true });
+  app.get('/', HIDDEN, (_request, reply) => reply.redirect('/app'));
+
+  for (const url of ['/app', '/app/*']) {
+    app.get<{ Params: { '*'?: string } }>(url, HIDDEN, (request, reply) => {
+      const path = request.params['*'] ?? '';
+      if (NEVER_CHANGES.test(path)) return reply.sendFile(path, { immutable: true, maxAge: '1y' });
+      if (/^[\w-]+\.\w+$/.test(path)) return reply.sendFile(path);
+      if (path.includes('.')) throw notFound('file');
+      if (!existsSync(join(root, 'index.html'))) {
+        throw new Refusal(404, 'not_built', 'The web app is not built. Run `npm run build`.');
+      }
+      return reply.sendFile('index.html');
+    });
+  }
+}

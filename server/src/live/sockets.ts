@@ -1,0 +1,92 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Topic } from '@social-plans/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { WebSocket } from 'ws';
+import { BUS_GAP } from '../db/types';
+import type { Services, Viewer } from '../http/context';
+import { Refusal, signedOut } from '../http/refusals';
+import { bearerToken, findViewer, SESSIONS_ENDED, type SessionsEnded } from '../http/sessions';
+import { HINTS, type Hint } from './hints';
+
+const MAX_FRAME_BYTES = 16 * 1024;
+const MAX_SOCKETS_PER_USER = 20;
+const HEARTBEAT_MS = 30_000;
+const SERVICE_RESTART = 1012;
+
+interface Connection {
+  socket: WebSocket;
+  viewer: Viewer;
+  answeredPing: boolean;
+}
+
+function socketToken({ headers }: FastifyRequest): string | undefined {
+  return bearerToken(headers) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+}
+
+/** The one socket, at /chat. It tells each user which of their topics changed. */
+export async function serveSockets(app: FastifyInstance, services: Services): Promise<void> {
+  const { bus } = services.database;
+  const byUser = new Map<string, Set<Connection>>();
+  const everyConnection = (): Connection[] => [...byUser.values()].flatMap((connections) => [...connections]);
+
+  // Writes that commit together reach each user as one frame.
+  const unsent = new Map<string, Set<Topic>>();
+  function flushHints(): void {
+    for (const [userId, topics] of unsent) {
+      const frame = JSON.stringify({ type: 'changed', topics: [...topics] });
+      byUser.get(userId)?.forEach(({ socket }) => socket.send(frame));
+    }
+    unsent.clear();
+  }
+
+  bus.subscribe<Hint>(HINTS, ({ userIds, topics }) => {
+    for (const userId of userIds) {
+      if (!byUser.has(userId)) continue;
+      if (unsent.size === 0) setImmediate(flushHints);
+      unsent.set(userId, new Set([...(unsent.get(userId) ?? []), ...topics]));
+    }
+  });
+  bus.subscribe<SessionsEnded>(SESSIONS_ENDED, ({ userId, tokenHash }) => {
+    for (const { socket, viewer } of byUser.get(userId) ?? []) {
+      if (!tokenHash || tokenHash === viewer.tokenHash) socket.close(SOCKET_SIGNED_OUT);
+    }
+  });
+  // Apps refetch when they reconnect, which makes up for whatever was missed.
+  bus.subscribe(BUS_GAP, () => everyConnection().forEach(({ socket }) => socket.close(SERVICE_RESTART)));
+
+  const heartbeat = setInterval(() => {
+    for (const connection of everyConnection()) {
+      if (!connection.answeredPing) connection.socket.terminate();
+      connection.answeredPing = false;
+      connection.socket.ping();
+    }
+  }, HEARTBEAT_MS).unref();
+  app.addHook('onClose', async () => clearInterval(heartbeat));
+
+  await app.register(fastifyWebsocket, {
+    options: {
+      maxPayload: MAX_FRAME_BYTES,
+      handleProtocols: (offered) => offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
+    },
+  });
+
+  async function admit(request: FastifyRequest): Promise<void> {
+    request.viewer = await findViewer(services, socketToken(request));
+    if (!request.viewer) throw signedOut();
+    if ((byUser.get(request.viewer.id)?.size ?? 0) >= MAX_SOCKETS_PER_USER) {
+      throw new Refusal(429, 'too_fast', `One account can have ${MAX_SOCKETS_PER_USER} connections`);
+    }
+  }
+
+  app.get('/chat', { websocket: true, schema: { hide: true }, onRequest: admit }, (socket, request) => {
+    const viewer = request.viewer!;
+    const connection = { socket, viewer, answeredPing: true };
+    const mine = byUser.get(viewer.id) ?? new Set();
+    byUser.set(viewer.id, mine.add(connection));
+    socket.on('pong', () => (connection.answeredPing = true));
+    socket.on('close', () => {
+      mine.delete(connection);
+      if (mine.size === 0) byUser.delete(viewer.id);
+    });
+  });
+}
