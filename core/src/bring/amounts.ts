@@ -1,4 +1,4 @@
-const CLAIM_SINGLY_UP_TO = 6;
+export const CLAIM_SINGLY_UP_TO = 6;
 
 interface Sized {
   quantity: number;

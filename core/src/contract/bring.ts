@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CLAIM_SINGLY_UP_TO } from '../bring/amounts';
 import {
   bringNoteRule,
   DISH_TAGS,
@@ -148,7 +149,7 @@ export const bringRoutes = {
       asks: z
         .array(z.object({ itemId: id, userId: id, quantity: claimTotal.min(1).optional() }))
         .min(1)
-        .max(MAX_BRING_ITEMS + MAX_GUESTS),
+        .max(MAX_BRING_ITEMS * CLAIM_SINGLY_UP_TO),
     }),
     answer: z.object({ skipped }),
   },

@@ -1,0 +1,49 @@
+import type { RsvpValue } from '../events';
+import { DAY, HOUR, inZone, toMillis, type Instant } from '../time';
+import { amountsText, type Amount } from './wording';
+
+interface Part {
+  userId: string;
+  quantity: number;
+}
+
+interface BagItem {
+  label: string;
+  unit: string | null;
+  everyonesOwn: boolean;
+  claims: readonly Part[];
+  asks: readonly Part[];
+}
+
+/** An item is in my bag if I claimed it, am asked for it, or am going and everyone brings their own. */
+export function isInBag(item: BagItem, userId: string, rsvp: RsvpValue | null): boolean {
+  const isMine = (part: Part): boolean => part.userId === userId;
+  return item.everyonesOwn ? rsvp === 'going' : item.claims.some(isMine) || item.asks.some(isMine);
+}
+
+/** What I have to pack, of the items in my bag: all but what I have only been asked for. */
+export function thingsToPack(bag: readonly BagItem[], userId: string): Amount[] {
+  return bag.flatMap(({ label, unit, everyonesOwn, claims }) => {
+    const quantity = everyonesOwn ? 1 : claims.find((claim) => claim.userId === userId)?.quantity;
+    return quantity ? [{ label, unit, quantity }] : [];
+  });
+}
+
+const WAKING_HOURS = { from: 9, to: 20 };
+
+/** The earliest that a reminder can precede its event, with an hour for a change of the clocks. */
+export const LONGEST_REMINDER_LEAD = DAY + (24 - WAKING_HOURS.to + 1) * HOUR;
+
+/** The same time on the day before, but never later than 20:00, and moved to 09:00 rather than waking anyone. */
+export function reminderTime(startsAt: Instant, timeZone: string): number {
+  const dayBefore = inZone(toMillis(startsAt), timeZone).subtract(1, 'day');
+  if (dayBefore.hour() < WAKING_HOURS.from)
+    return dayBefore.hour(WAKING_HOURS.from).startOf('hour').valueOf();
+  if (dayBefore.hour() >= WAKING_HOURS.to) return dayBefore.hour(WAKING_HOURS.to).startOf('hour').valueOf();
+  return dayBefore.valueOf();
+}
+
+/** "You're bringing 2 bags of ice and lemonade." */
+export function bringingText(things: readonly Amount[]): string {
+  return `You're bringing ${amountsText(things)}.`;
+}
