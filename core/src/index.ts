@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './bring/amounts';
 export * from './bring/limits';
+export * from './eventLinks';
 export * from './events';
 export * from './places';
 export * from './rules';

@@ -1,3 +1,78 @@
-import type { RouteTable } from './common';
+import { z } from 'zod';
+import { displayNameRule } from '../accounts';
+import { RSVP_VALUES } from '../events';
+import { sessionAnswer } from './accounts';
+import { id, isoTime, linkCode, text, type RouteTable } from './common';
+import { eventAnswer } from './events';
 
-export const eventLinkRoutes = {} satisfies RouteTable;
+const eventLink = z.object({ code: z.string(), url: z.string() });
+export type EventLink = z.output<typeof eventLink>;
+
+/** All that a link shows to someone who has not joined: never the place or the guests. */
+const invitation = z.object({
+  title: z.string(),
+  startsAt: isoTime,
+  endsAt: isoTime,
+  timeZone: z.string(),
+  state: eventAnswer.shape.state,
+  hostName: z.string(),
+  /** How many items of the bring list are not covered yet. */
+  stillNeeded: z.number(),
+});
+export type Invitation = z.output<typeof invitation>;
+
+const eventInvitation = invitation.extend({
+  /** The name that the caller's session would join under. Null when a name has to be typed. */
+  joinsAs: z.string().nullable(),
+  /** Set when the caller is a guest of the event already. */
+  myPlace: z.object({ eventId: z.string(), rsvp: eventAnswer.shape.myRsvp }).nullable(),
+});
+export type EventInvitation = z.output<typeof eventInvitation>;
+
+const personalInvitation = invitation.extend({
+  guestName: z.string(),
+  /** What opening the link does for the caller. */
+  effect: z.enum(['new_session', 'same_session', 'moves_to_account', 'none_for_host']),
+});
+export type PersonalInvitation = z.output<typeof personalInvitation>;
+
+const admission = sessionAnswer.extend({ eventId: z.string() });
+export type Admission = z.output<typeof admission>;
+
+export const eventLinkRoutes = {
+  'GET /events/:id/link': {
+    summary: "The event's link, or null while it is off",
+    answer: z.object({ link: eventLink.nullable() }),
+  },
+  'POST /events/:id/link': { summary: "Turn the event's link on, or replace it", answer: eventLink },
+  'DELETE /events/:id/link': { summary: "Turn the event's link off. Those who have joined stay." },
+  'GET /auth/event-links/:code': { summary: "Preview an event's link", answer: eventInvitation },
+  'POST /auth/guest': {
+    summary:
+      "Join by an event's link: as a new guest with `displayName`, or as whoever the session belongs to",
+    body: z.object({
+      code: linkCode,
+      displayName: text(displayNameRule).optional(),
+      rsvp: z.enum(RSVP_VALUES).optional(),
+    }),
+    answer: admission,
+  },
+  'POST /events/:id/named-guests': {
+    summary: 'Add a guest by name alone. `id` becomes their user id.',
+    body: z.object({ id: id.optional(), displayName: text(displayNameRule) }),
+    answer: eventAnswer.shape.guests.element,
+  },
+  'POST /events/:id/guests/:userId/link': {
+    summary: 'Make a personal link for a guest without an account, in place of any earlier one',
+    answer: eventLink.extend({ expiresAt: isoTime }),
+  },
+  'GET /auth/personal-links/:code': {
+    summary: 'Preview a personal link without using it up',
+    answer: personalInvitation,
+  },
+  'POST /auth/personal-link': {
+    summary: "Use a personal link: get a session for that one event, or as a member take the guest's place",
+    body: z.object({ code: linkCode }),
+    answer: admission,
+  },
+} satisfies RouteTable;
