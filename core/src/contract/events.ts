@@ -26,6 +26,8 @@ const guest = person.extend({
   /** Only for the host, and for the guest themselves. */
   diets: diets.optional(),
   dietsShared: z.boolean().optional(),
+  /** Only for the host, since removing such a guest replaces the link. */
+  cameByLink: z.boolean().optional(),
 });
 export type Guest = z.output<typeof guest>;
 
@@ -77,7 +79,7 @@ const editable = z.object({
 
 export const eventRoutes = {
   'GET /events': {
-    summary: 'My upcoming events, soonest first, or my past ones, latest first',
+    summary: 'My upcoming events, soonest first, or my past and cancelled ones, latest first',
     query: z.object({ when: z.enum(['upcoming', 'past']).default('upcoming'), ...pageQuery }),
     answer: z.object({ events: z.array(eventSummary), ...pageAnswer }),
   },
@@ -87,7 +89,11 @@ export const eventRoutes = {
     answer: eventAnswer,
   },
   'GET /events/:id': { summary: 'An event with its guests', answer: eventAnswer },
-  'PATCH /events/:id': { summary: 'Edit an event', body: editable.partial(), answer: eventAnswer },
+  'PATCH /events/:id': {
+    summary: 'Edit an event. Fields left out, the time zone among them, stay as they are.',
+    body: editable.partial(),
+    answer: eventAnswer,
+  },
   'POST /events/:id/cancel': { summary: 'Cancel an event', answer: eventAnswer },
   'POST /events/:id/guests': {
     summary: 'Invite friends',
@@ -108,5 +114,9 @@ export const eventRoutes = {
       dietsShared: z.boolean().optional(),
       userId: id.optional(),
     }),
+  },
+  'GET /me/diets': {
+    summary: 'The diet needs that I last gave with an answer',
+    answer: z.object({ diets }),
   },
 } satisfies RouteTable;

@@ -1,7 +1,7 @@
-import { eventState, type EventState } from '@social-plans/core';
+import { answerIsFixed, eventState, type EventState, type RsvpValue } from '@social-plans/core';
 import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/tables';
-import type { ReadContext } from '../http/context';
+import type { ReadContext, Reader } from '../http/context';
 import { parentLoader } from '../http/parents';
 import { conflict, forbidden, notFound } from '../http/refusals';
 
@@ -39,6 +39,16 @@ export async function eventAsHost(ctx: ReadContext, eventId: string): Promise<Ev
   return access;
 }
 
+export async function presentGuest(
+  { db }: Reader,
+  eventId: string,
+  userId: string,
+): Promise<Row<'eventGuests'>> {
+  const [guest] = await guestRow(db, { eventId, userId });
+  if (!guest) throw notFound('guest');
+  return guest;
+}
+
 /** The guest whom a write is for: myself, or one without an account for whom the host acts. */
 export async function guestActedFor(
   ctx: ReadContext,
@@ -47,8 +57,7 @@ export async function guestActedFor(
 ): Promise<Row<'eventGuests'>> {
   if (!userId || userId === ctx.me.id) return guest;
   if (!canManage) throw forbidden('Only the host can do that for someone else');
-  const [other] = await guestRow(ctx.db, { eventId: event.id, userId });
-  if (!other) throw notFound('guest');
+  const other = await presentGuest(ctx, event.id, userId);
   const user = await ctx.db
     .selectFrom('users')
     .select('kind')
@@ -66,4 +75,11 @@ export function requireUpcoming(event: EventRow, now: number): void {
   const state = stateOf(event, now);
   if (state === 'cancelled') throw conflict('event_cancelled', `${event.title} was cancelled`);
   if (state === 'past') throw conflict('event_over', `${event.title} is over`);
+}
+
+export function requireAnswerOpen(event: EventRow, from: RsvpValue | null, to: RsvpValue, now: number): void {
+  requireUpcoming(event, now);
+  if (from !== to && answerIsFixed(from, event.startsAt, now)) {
+    throw conflict('event_started', "Answers can't change once the event has started");
+  }
 }

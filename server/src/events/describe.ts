@@ -5,9 +5,15 @@ import type { ReadContext } from '../http/context';
 import { eventAsGuest, stateOf, type EventAccess } from './access';
 import { guestsOf, type GuestWithName } from './guests';
 
-function describeGuest({ diets, dietsShared, kind, ...guest }: GuestWithName, showDiets: boolean): Guest {
-  const needs = showDiets && { diets: JSON.parse(diets) as Diet[], dietsShared: dietsShared === 1 };
-  return { ...guest, hasAccount: kind !== 'guest', ...needs };
+function describeGuest(row: GuestWithName, viewerId: string, canManage: boolean): Guest {
+  const { diets, dietsShared, kind, via, ...guest } = row;
+  const showDiets = canManage || guest.userId === viewerId;
+  return {
+    ...guest,
+    hasAccount: kind !== 'guest',
+    ...(showDiets && { diets: JSON.parse(diets) as Diet[], dietsShared: dietsShared === 1 }),
+    ...(canManage && { cameByLink: via === 'link' }),
+  };
 }
 
 export async function describeEvent(
@@ -27,7 +33,7 @@ export async function describeEvent(
     state: stateOf(event, ctx.now),
     myRsvp: guest.rsvp,
     headcount: headcountOf(guests),
-    guests: guests.map((each) => describeGuest(each, canManage || each.userId === ctx.me.id)),
+    guests: guests.map((each) => describeGuest(each, ctx.me.id, canManage)),
   };
 }
 
