@@ -1,8 +1,9 @@
 import { textRule } from './rules';
-import { fold } from './text';
+import { fold, searchForm } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const SESSION_IDLE_DAYS = 60;
+/** Requests that I have sent count too. */
 export const MAX_FRIENDS = 2000;
 
 export const displayNameRule = textRule({ name: 'A name', min: 2, max: 40 });
@@ -14,6 +15,13 @@ export const handleRule = textRule({
   tidy: (typed) => fold(typed).replace(/^@ ?/, ''),
   shape: { pattern: /^[a-z0-9_]+$/, message: 'A handle can only have the letters a to z, digits and _' },
 });
+
+/** A handle to offer for a name, or '' when too little of the name fits one. */
+export function suggestHandle(displayName: string): string {
+  const words = searchForm(displayName).match(/[a-z0-9]+/g) ?? [];
+  const handle = words.join('_').slice(0, handleRule.max);
+  return handleRule.problem(handle) ? '' : handle;
+}
 
 export const emailRule = textRule({
   name: 'The e-mail address',

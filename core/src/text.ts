@@ -19,6 +19,36 @@ export function fold(text: string): string {
   return tidyLine(text.normalize('NFKC')).toLowerCase();
 }
 
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
+/** Folded, and without accents or punctuation, so that "sao paulo" finds "São Paulo". */
+export function searchForm(text: string): string {
+  return fold(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter]!)
+    .replace(/[\s,@_()-]+/g, ' ')
+    .trim();
+}
+
+/** The entries in which each typed word begins a word, led by those that begin with all that was typed. */
+export function searchByWords<Entry>(
+  entries: readonly Entry[],
+  typed: string,
+  textOf: (entry: Entry) => string,
+): Entry[] {
+  const wanted = searchForm(typed);
+  const words = wanted.split(' ').map((word) => ` ${word}`);
+  const [leading, others]: [Entry[], Entry[]] = [[], []];
+  for (const entry of entries) {
+    const text = searchForm(textOf(entry));
+    if (text.startsWith(wanted)) leading.push(entry);
+    else if (words.every((word) => ` ${text}`.includes(word))) others.push(entry);
+  }
+  return [...leading, ...others];
+}
+
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }

@@ -37,6 +37,15 @@ export const accountRoutes = {
   },
   'DELETE /session': { summary: 'Sign out' },
   'GET /me': { summary: 'My profile', answer: me },
+  'GET /places': {
+    summary: 'The countries and cities that a profile picks from',
+    answer: z.object({
+      countries: z.array(z.object({ code: z.string(), name: z.string() })),
+      cities: z.array(
+        z.object({ name: z.string(), countryCode: z.string(), lat: z.number(), lng: z.number() }),
+      ),
+    }),
+  },
   'PATCH /me': {
     summary: 'Change my profile',
     body: z

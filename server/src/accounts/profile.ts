@@ -5,6 +5,8 @@ import { touchEventsOf } from '../events/guests';
 import { friendIdsOf } from '../friends/queries';
 import type { Reader, WriteContext } from '../http/context';
 import { conflict } from '../http/refusals';
+import { newLinkCode } from '../http/secrets';
+import { handleKey } from './search';
 import { inviteUrl, loadUser } from './users';
 
 export async function describeMe(ctx: Reader, userId: string): Promise<Me> {
@@ -19,11 +21,12 @@ export async function describeMe(ctx: Reader, userId: string): Promise<Me> {
 
 export async function changeProfile(ctx: WriteContext, changes: ParsedBody<'PATCH /me'>): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  const { homeLat, homeLng } = changes;
+  const { handle, homeLat, homeLng } = changes;
   await ctx.db
     .updateTable('users')
     .set({
       ...changes,
+      handleKey: handle && handleKey(handle),
       homeLat: homeLat && roundCoordinate(homeLat),
       homeLng: homeLng && roundCoordinate(homeLng),
     })
@@ -37,4 +40,11 @@ export async function changeProfile(ctx: WriteContext, changes: ParsedBody<'PATC
   ctx.hint([ctx.me.id], 'me');
   ctx.hint(await friendIdsOf(ctx, ctx.me.id), 'friends');
   if (changes.displayName) await touchEventsOf(ctx, ctx.me.id);
+}
+
+export async function replaceInviteCode(ctx: WriteContext): Promise<Pick<Me, 'inviteCode' | 'inviteUrl'>> {
+  const inviteCode = newLinkCode();
+  await ctx.db.updateTable('users').set({ inviteCode }).where('id', '=', ctx.me.id).execute();
+  ctx.hint([ctx.me.id], 'me');
+  return { inviteCode, inviteUrl: inviteUrl(ctx.services, inviteCode) };
 }

@@ -1,3 +1,4 @@
+import { allPlaces } from '@social-plans/core/placeList';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { endSessions } from '../http/sessions';
 import { emailSignIn } from './emailSignIn';
@@ -12,6 +13,7 @@ export const accountHandlers: Handler[] = [
     run: (ctx, me) => endSessions(ctx, me.id, me.tokenHash),
   }),
   read('GET /me', { openToGuests: true, access: myself, run: (ctx, me) => describeMe(ctx, me.id) }),
+  read('GET /places', { access: myself, run: async () => allPlaces() }),
   write('PATCH /me', {
     // The answer holds the invite link. Sending the same change twice does no harm.
     keepsNoReceipt: true,

@@ -10,6 +10,8 @@ export const loadUser = parentLoader('users');
 
 /** Select these from a join with `users` to get the contract's `person`. */
 export const PERSON_COLUMNS = ['users.id as userId', 'users.displayName', 'users.photoUrl'] as const;
+/** The same for the contract's `profile`. */
+export const PROFILE_COLUMNS = [...PERSON_COLUMNS, 'users.id', 'users.handle'] as const;
 
 export function createUser(
   { db, now }: Writer,

@@ -28,3 +28,17 @@ export async function notify(ctx: Writer, userIds: Iterable<string>, notice: New
     'inbox',
   );
 }
+
+/** Takes back what a person was told about something that no longer needs them. */
+export async function retractNotices(
+  ctx: Writer,
+  userId: string,
+  kind: NewNotice['kind'],
+  subjectId: string,
+): Promise<void> {
+  const { numDeletedRows } = await ctx.db
+    .deleteFrom('notifications')
+    .where((eb) => eb.and({ userId, kind, subjectId }))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows) ctx.hint([userId], 'inbox');
+}

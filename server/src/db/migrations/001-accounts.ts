@@ -7,6 +7,7 @@ export default ddl(`
     "kind" text not null,
     "authSubject" text not null,
     "handle" text unique,
+    "handleKey" text,
     "displayName" text not null,
     "photoUrl" text,
     "visibility" text not null,
@@ -16,6 +17,7 @@ export default ddl(`
     "inviteCode" text not null unique,
     "createdAt" bigint not null
   );
+  create index "usersByHandleKey" on "users" ("visibility", "handleKey");
   create table "passwords" (
     "email" text primary key,
     "userId" text not null unique references "users" ("id"),

@@ -8,6 +8,8 @@ export interface AccountTables {
     kind: 'member' | 'guest' | 'deleted';
     authSubject: string;
     handle: string | null;
+    /** What search runs on. It is set and cleared together with the handle. */
+    handleKey: string | null;
     displayName: string;
     photoUrl: string | null;
     visibility: 'public' | 'private';
