@@ -1,4 +1,4 @@
-/** By country, as `name,latitude,longitude`. Cities that name a time zone are listed only to get their accents. */
+/** By country, as `name,latitude,longitude`. Model-written. It adds to the time zones' cities, and wins over them. */
 export const LARGE_CITIES: Record<string, string> = {
   AE: 'Abu Dhabi,24.45,54.38',
   AR: 'Córdoba,-31.42,-64.18|Rosario,-32.95,-60.65',
@@ -22,8 +22,9 @@ export const LARGE_CITIES: Record<string, string> = {
   ES: 'Barcelona,41.39,2.17|Valencia,39.47,-0.38|Seville,37.39,-5.98|Zaragoza,41.65,-0.89|Málaga,36.72,-4.42|Bilbao,43.26,-2.93|Palma,39.57,2.65',
   FI: 'Tampere,61.50,23.76|Turku,60.45,22.27|Oulu,65.01,25.47',
   FR: 'Marseille,43.30,5.37|Lyon,45.76,4.84|Toulouse,43.60,1.44|Nice,43.70,7.27|Nantes,47.22,-1.55|Strasbourg,48.57,7.75|Montpellier,43.61,3.88|Bordeaux,44.84,-0.58|Lille,50.63,3.06|Rennes,48.11,-1.68',
-  GB: 'Birmingham,52.48,-1.90|Manchester,53.48,-2.24|Glasgow,55.86,-4.25|Leeds,53.80,-1.55|Liverpool,53.41,-2.98|Edinburgh,55.95,-3.19|Bristol,51.45,-2.59|Sheffield,53.38,-1.47|Newcastle upon Tyne,54.98,-1.62|Nottingham,52.95,-1.15|Cardiff,51.48,-3.18|Belfast,54.60,-5.93|Southampton,50.90,-1.40|Cambridge,52.21,0.12|Oxford,51.75,-1.26',
-  GH: 'Kumasi,6.69,-1.62',
+  GA: 'Libreville,0.39,9.45',
+  GB: 'London,51.51,-0.13|Birmingham,52.48,-1.90|Manchester,53.48,-2.24|Glasgow,55.86,-4.25|Leeds,53.80,-1.55|Liverpool,53.41,-2.98|Edinburgh,55.95,-3.19|Bristol,51.45,-2.59|Sheffield,53.38,-1.47|Newcastle upon Tyne,54.98,-1.62|Nottingham,52.95,-1.15|Cardiff,51.48,-3.18|Belfast,54.60,-5.93|Southampton,50.90,-1.40|Cambridge,52.21,0.12|Oxford,51.75,-1.26',
+  GH: 'Accra,5.56,-0.20|Kumasi,6.69,-1.62',
   GR: 'Thessaloniki,40.64,22.94',
   GT: 'Guatemala City,14.63,-90.51',
   HR: 'Split,43.51,16.44',
@@ -55,10 +56,12 @@ export const LARGE_CITIES: Record<string, string> = {
   RU: 'Saint Petersburg,59.93,30.34|Kazan,55.79,49.12|Nizhny Novgorod,56.33,44.00',
   SA: 'Jeddah,21.54,39.17|Dammam,26.43,50.10',
   SE: 'Gothenburg,57.71,11.97|Malmö,55.60,13.00',
+  ST: 'São Tomé,0.34,6.73',
   TH: 'Chiang Mai,18.79,98.98',
   TR: 'Ankara,39.93,32.86|İzmir,38.42,27.14|Bursa,40.19,29.06|Antalya,36.90,30.70',
   TW: 'Kaohsiung,22.63,120.30|Taichung,24.15,120.67',
   UA: 'Kharkiv,49.99,36.23|Odesa,46.48,30.73|Lviv,49.84,24.03|Dnipro,48.46,35.05',
+  UG: 'Kampala,0.32,32.58',
   US: 'Houston,29.76,-95.37|Philadelphia,39.95,-75.17|San Antonio,29.42,-98.49|San Diego,32.72,-117.16|Dallas,32.78,-96.80|Austin,30.27,-97.74|San Jose,37.34,-121.89|San Francisco,37.77,-122.42|Seattle,47.61,-122.33|Washington,38.91,-77.04|Boston,42.36,-71.06|Atlanta,33.75,-84.39|Miami,25.76,-80.19|Orlando,28.54,-81.38|Tampa,27.95,-82.46|Jacksonville,30.33,-81.66|Charlotte,35.23,-80.84|Raleigh,35.78,-78.64|Nashville,36.16,-86.78|Memphis,35.15,-90.05|New Orleans,29.95,-90.07|Columbus,39.96,-83.00|Cleveland,41.50,-81.69|Cincinnati,39.10,-84.51|Pittsburgh,40.44,-80.00|Baltimore,39.29,-76.61|Buffalo,42.89,-78.88|Minneapolis,44.98,-93.27|Milwaukee,43.04,-87.91|St. Louis,38.63,-90.20|Kansas City,39.10,-94.58|Omaha,41.26,-95.93|Oklahoma City,35.47,-97.52|Albuquerque,35.08,-106.65|Salt Lake City,40.76,-111.89|Las Vegas,36.17,-115.14|Sacramento,38.58,-121.49|Portland,45.52,-122.68',
   VN: 'Hanoi,21.03,105.85|Da Nang,16.05,108.21',
   ZA: 'Cape Town,-33.92,18.42|Durban,-29.86,31.02|Pretoria,-25.75,28.19',

@@ -13,15 +13,25 @@ function largeCities(): City[] {
   );
 }
 
+/** moment-timezone adds the minutes to negative degrees, so that 23°30' south reads -22.5. */
+function mendDegrees(listed: number): number {
+  return roundCoordinate(listed < 0 ? 2 * Math.floor(listed) - listed : listed);
+}
+
+/** Within a degree of zero, the same fault loses the sign. */
+function hasKnownSign(listed: number): boolean {
+  return Math.floor(listed) !== 0;
+}
+
 /** The places that time zones are named after, which reach every country. */
 function zoneCities(): City[] {
   return Object.values(zoneData.zones)
-    .filter(({ name }) => !name.startsWith('Antarctica/'))
+    .filter(({ name, lat, long }) => !name.startsWith('Antarctica/') && [lat, long].every(hasKnownSign))
     .map(({ name, countries, lat, long }) => ({
       name: zoneName(name),
       countryCode: countries[0]!,
-      lat: roundCoordinate(lat),
-      lng: roundCoordinate(long),
+      lat: mendDegrees(lat),
+      lng: mendDegrees(long),
     }));
 }
 

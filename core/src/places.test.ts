@@ -21,6 +21,15 @@ test('a city that is in both lists appears once, with its accents', () => {
   ]);
 });
 
+test('cities south of the equator and west of Greenwich lie where they should', () => {
+  const at = (wanted) => cities.filter(({ name }) => name === wanted).map(({ lat, lng }) => `${lat} ${lng}`);
+  expect(['Nairobi', 'Buenos Aires', 'London'].flatMap(at)).toEqual([
+    '-1.28 36.82',
+    '-34.6 -58.45',
+    '51.51 -0.13',
+  ]);
+});
+
 test('distances take the short way across the date line', () => {
   expect(distanceKm({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(111.2, 1);
 });
