@@ -1,6 +1,8 @@
 export * from './accounts';
 export * from './bring/amounts';
 export * from './bring/limits';
+export { readBringText } from './bring/text/readBringText';
+export type { BringLine } from './bring/text/types';
 export * from './eventLinks';
 export * from './events';
 export * from './places';
