@@ -1,0 +1,64 @@
+import { isoSpan } from '@social-plans/core';
+import type { TalliedPlan } from '@social-plans/core/contract';
+import { suggestedSlot, tallyOf, yetToAnswer } from '@social-plans/core/plans';
+import { PERSON_COLUMNS } from '../accounts/users';
+import type { Reader } from '../http/context';
+import type { PlanRow } from './access';
+
+function indexBy<Item>(items: Item[], keyOf: (item: Item) => string): (key: string) => Item[] {
+  const index = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!index.get(key)?.push(item)) index.set(key, [item]);
+  }
+  return (key) => index.get(key) ?? [];
+}
+
+/** Three queries, however many plans there are. */
+export async function describePlans({ db, now }: Reader, plans: PlanRow[]): Promise<TalliedPlan[]> {
+  if (plans.length === 0) return [];
+  const planIds = plans.map(({ id }) => id);
+  // Votes first: people only join, so every vote read here belongs to someone read below.
+  const votes = await db
+    .selectFrom('votes')
+    .innerJoin('planSlots', 'planSlots.id', 'votes.slotId')
+    .select(['slotId', 'userId', 'value'])
+    .where('planId', 'in', planIds)
+    .orderBy('userId')
+    .execute();
+  const allSlots = await db
+    .selectFrom('planSlots')
+    .selectAll()
+    .where('planId', 'in', planIds)
+    .orderBy('startsAt')
+    .orderBy('endsAt')
+    .execute();
+  const allPeople = await db
+    .selectFrom('planPeople')
+    .innerJoin('users', 'users.id', 'planPeople.userId')
+    .select([...PERSON_COLUMNS, 'planId'])
+    .where('planId', 'in', planIds)
+    .orderBy('planPeople.createdAt')
+    .orderBy('planPeople.userId')
+    .execute();
+  const votesOn = indexBy(votes, ({ slotId }) => slotId);
+  const slotsIn = indexBy(allSlots, ({ planId }) => planId);
+  const peopleIn = indexBy(allPeople, ({ planId }) => planId);
+
+  return plans.map((plan) => {
+    const people = peopleIn(plan.id);
+    const slots = slotsIn(plan.id).map((slot) => ({ ...slot, ...isoSpan(slot), votes: votesOn(slot.id) }));
+    return {
+      ...plan,
+      people,
+      inviteeIds: people.map(({ userId }) => userId).filter((userId) => userId !== plan.organizerId),
+      slots: slots.map((slot) => ({ ...slot, tally: tallyOf(slot, people.length) })),
+      suggestedSlotId: suggestedSlot(slots, now)?.id ?? null,
+      unansweredIds: yetToAnswer(people, slots, now).map(({ userId }) => userId),
+    };
+  });
+}
+
+export async function describePlan(ctx: Reader, plan: PlanRow): Promise<TalliedPlan> {
+  return (await describePlans(ctx, [plan]))[0]!;
+}

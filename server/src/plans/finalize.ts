@@ -1,0 +1,44 @@
+import { RSVP_FOR_VOTE, VOTE_VALUES } from '@social-plans/core/plans';
+import { insertEvent } from '../events/create';
+import type { WriteContext } from '../http/context';
+import type { PlanRow } from './access';
+import { hintPlanChanged, tellVoters, voterIdsOf } from './people';
+import type { SlotRow } from './slots';
+
+/** The organizer is left out: whoever picks the time hosts it, and starts as going. */
+async function carryVotesOver({ db, me, now }: WriteContext, slotId: string, eventId: string): Promise<void> {
+  const votes = db.selectFrom('votes').select('userId').where('slotId', '=', slotId);
+  for (const value of VOTE_VALUES) {
+    await db
+      .updateTable('eventGuests')
+      .set({ rsvp: RSVP_FOR_VOTE[value], answeredAt: now })
+      .where('eventId', '=', eventId)
+      .where('userId', '!=', me.id)
+      .where('userId', 'in', votes.where('value', '=', value))
+      .execute();
+  }
+}
+
+/** Makes the event, closes the vote and returns the event's id. The plan must be locked. */
+export async function turnIntoEvent(
+  ctx: WriteContext,
+  plan: PlanRow,
+  { id: slotId, startsAt, endsAt }: SlotRow,
+  wantedId: string | undefined,
+): Promise<string> {
+  const { id: planId, title, placeName, timeZone, groupId } = plan;
+  const eventId = await insertEvent(
+    ctx,
+    { id: wantedId, planId, groupId, title, placeName, timeZone, startsAt, endsAt },
+    await voterIdsOf(ctx, planId),
+  );
+  await carryVotesOver(ctx, slotId, eventId);
+  await ctx.db
+    .updateTable('plans')
+    .set({ state: 'finalized', finalSlotId: slotId, eventId })
+    .where('id', '=', planId)
+    .execute();
+  await tellVoters(ctx, plan, 'plan.finalized', `picked the time for ${title}`, `/event/${eventId}`);
+  await hintPlanChanged(ctx, planId);
+  return eventId;
+}
