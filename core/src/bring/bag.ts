@@ -1,5 +1,6 @@
 import type { RsvpValue } from '../events';
-import { DAY, HOUR, inZone, toMillis, type Instant } from '../time';
+import { plural } from '../text';
+import { inZone, type Instant } from '../time';
 import { amountsText, type Amount } from './wording';
 
 interface Part {
@@ -31,12 +32,9 @@ export function thingsToPack(bag: readonly BagItem[], userId: string): Amount[] 
 
 const WAKING_HOURS = { from: 9, to: 20 };
 
-/** The earliest that a reminder can precede its event, with an hour for a change of the clocks. */
-export const LONGEST_REMINDER_LEAD = DAY + (24 - WAKING_HOURS.to + 1) * HOUR;
-
-/** The same time on the day before, but never later than 20:00, and moved to 09:00 rather than waking anyone. */
+/** When a phone reminds its owner: the same time on the day before, kept within waking hours. */
 export function reminderTime(startsAt: Instant, timeZone: string): number {
-  const dayBefore = inZone(toMillis(startsAt), timeZone).subtract(1, 'day');
+  const dayBefore = inZone(startsAt, timeZone).subtract(1, 'day');
   if (dayBefore.hour() < WAKING_HOURS.from)
     return dayBefore.hour(WAKING_HOURS.from).startOf('hour').valueOf();
   if (dayBefore.hour() >= WAKING_HOURS.to) return dayBefore.hour(WAKING_HOURS.to).startOf('hour').valueOf();
@@ -46,4 +44,13 @@ export function reminderTime(startsAt: Instant, timeZone: string): number {
 /** "You're bringing 2 bags of ice and lemonade." */
 export function bringingText(things: readonly Amount[]): string {
   return `You're bringing ${amountsText(things)}.`;
+}
+
+/** The day-before reminder's text, or null with nothing to say. Only the host is told of what is still needed. */
+export function reminderText(things: readonly Amount[], stillNeeded: number): string | null {
+  const sentences = [
+    things.length > 0 && bringingText(things),
+    stillNeeded > 0 && `${plural(stillNeeded, 'thing is', 'things are')} still needed.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }

@@ -1,4 +1,5 @@
 import type { Diet, RsvpValue } from '@social-plans/core';
+import { followRsvp, followRemoval } from '../bring/dropOuts';
 import { flag } from '../db/flag';
 import type { Writer } from '../http/context';
 import type { EventRow } from './access';
@@ -11,7 +12,7 @@ interface RsvpChange {
   dietsShared?: boolean;
 }
 
-/** Stores a guest's answer. The event must be locked. */
+/** Stores a guest's answer. Declining releases their claims. The event must be locked. */
 export async function recordRsvp(
   ctx: Writer,
   event: EventRow,
@@ -31,10 +32,11 @@ export async function recordRsvp(
     .where('eventId', '=', event.id)
     .where('userId', '=', userId)
     .execute();
+  await followRsvp(ctx, event, userId, value);
   await hintEventChanged(ctx, event.id);
 }
 
-/** Ends someone's place at an event, whether the host removed them or they left. The event must be locked. */
+/** Ends someone's place at an event, and their claims, whether they were removed or left. The event must be locked. */
 export async function dropGuest(ctx: Writer, event: EventRow, userId: string): Promise<void> {
   await ctx.db
     .updateTable('eventGuests')
@@ -42,6 +44,7 @@ export async function dropGuest(ctx: Writer, event: EventRow, userId: string): P
     .where('eventId', '=', event.id)
     .where('userId', '=', userId)
     .execute();
+  await followRemoval(ctx, event, userId);
   ctx.hint([userId], ...eventTopics(event.id));
   await hintEventChanged(ctx, event.id);
 }

@@ -16,6 +16,7 @@ export interface BringTables {
     position: number;
     /** A deleted item keeps its row and its claims, for Undo. */
     deletedAt: number | null;
+    deletedBy: string | null;
     createdAt: number;
   };
   bringClaims: {
@@ -26,6 +27,34 @@ export interface BringTables {
     note: string | null;
     /** A JSON array of dish tags. */
     tags: Generated<string>;
+    /** The host, where they claimed for a guest without an account. */
+    recordedBy: string | null;
+    /** The guest dropped out while the item was deleted. The row stays so that Undo can say what it skipped. */
+    lapsed: Generated<Flag>;
     createdAt: number;
   };
+  bringTicks: { itemId: string; userId: string; eventId: string };
+  bringAsks: {
+    itemId: string;
+    userId: string;
+    eventId: string;
+    askerId: string;
+    /** On top of what the guest has claimed. */
+    quantity: number;
+    createdAt: number;
+  };
+  /** One row for each claim that a guest gave up by dropping out, until its item is covered again. */
+  bringDropOuts: {
+    dropOutId: string;
+    itemId: string;
+    userId: string;
+    eventId: string;
+    quantity: number;
+    note: string | null;
+    tags: string;
+    createdAt: number;
+  };
+  bringDismissals: { eventId: string; userId: string; dropOutId: string };
+  /** The version at which the reminder job last looked at an event. */
+  bringReminderRuns: { eventId: string; eventVersion: number };
 }
