@@ -9,7 +9,7 @@ import type { Mention, ReadItem, ReadLine } from './types';
 /** No rule sees a longer line, which bounds the work on each and so keeps reading linear. */
 export const LONGEST_READ_LINE = 400;
 const MOST_TITLE_LINES = 4;
-const EMPTY_ROW = /^(?:[,;" ]+|sep=.?)$/;
+const TOTAL_ROW = /^(?:(?:sub|grand )?total|sum|summe|gesamt):?$/i;
 const DASH_NUMBERED = /^(\d+) ?[-–:] (?=\D)/;
 
 function plainItem(label: string): ReadItem {
@@ -39,7 +39,7 @@ export function readLines(text: string, findGuest: FindGuest): ReadLine[] {
       if (whole) read.push({ ...plainItem(whole), section, source: whole, isHeading: false });
       continue;
     }
-    if (isFiller(line) || EMPTY_ROW.test(line)) {
+    if (isFiller(line)) {
       owner = emptyHeading ? owner : null;
       continue;
     }
@@ -48,6 +48,7 @@ export function readLines(text: string, findGuest: FindGuest): ReadLine[] {
     if (newHeader) {
       if (!header && read.length <= MOST_TITLE_LINES && read.every(isPlain)) {
         for (const title of read) title.isHeading = true;
+        if (read.length > 1) section = null;
       }
       header = newHeader;
       continue;
@@ -69,11 +70,10 @@ export function readLines(text: string, findGuest: FindGuest): ReadLine[] {
     const inRun: boolean = Number(numbered?.[1]) === nextNumber;
     nextNumber = inRun ? nextNumber + 1 : 1;
     const source = inRun ? line.replace(DASH_NUMBERED, '') : withoutMarkers(line);
-    const isListed = source !== line && !header;
-    const row =
-      isListed && !/\t.*\t/.test(raw)
-        ? null
-        : readTableRow(isListed ? raw.slice(raw.indexOf('\t')) : raw, header, findGuest);
+    const marker = line.slice(0, line.indexOf(source)).trim();
+    // A word processor puts a tab after its bullets, which does not make a table.
+    const cells = header || !marker ? raw : raw.replace(marker, '').trimStart();
+    const row = readTableRow(cells, header, findGuest);
     const item = row ?? readWords(source, findGuest);
 
     if (emptyHeading && read.at(-1) === emptyHeading) read.pop();
@@ -83,7 +83,7 @@ export function readLines(text: string, findGuest: FindGuest): ReadLine[] {
       section: item.section ?? section,
       mention: item.mention ?? owner,
       source,
-      isHeading: false,
+      isHeading: row !== null && TOTAL_ROW.test(row.label),
     });
   }
   return read;

@@ -1,0 +1,57 @@
+import type { BringItem } from '../../contract';
+import { MAX_BRING_ITEMS } from '../limits';
+import type { Outcome } from './outcomes';
+import type { DraftItem } from './types';
+
+export interface Assignment {
+  item: BringItem;
+  userId: string;
+  quantity: number;
+  note: string | null;
+}
+
+/** The writes that a preview comes to. */
+export interface ListChanges {
+  additions: (DraftItem & { bringerId?: string })[];
+  /** `quantity` is the item's new count. */
+  raises: { item: BringItem; quantity: number }[];
+  claims: Assignment[];
+  asks: Assignment[];
+}
+
+export function changesOf(outcomes: readonly Outcome[]): ListChanges {
+  const additions = new Map<number, ListChanges['additions'][number]>();
+  const raises = new Map<string, ListChanges['raises'][number]>();
+  const claims: Assignment[] = [];
+  const asks: Assignment[] = [];
+
+  for (const { row, action, guest, handover, listed, twin } of outcomes) {
+    const { quantity, note } = row.item;
+    const addedTwin = twin && additions.get(twin.key);
+    if (action === 'add') {
+      additions.set(row.key, { ...row.item, ...(guest && handover && { bringerId: guest.userId }) });
+    } else if (action === 'raise' && listed) {
+      raises.set(listed.id, {
+        item: listed,
+        quantity: (raises.get(listed.id) ?? listed).quantity + quantity,
+      });
+    } else if (action === 'raise' && addedTwin) {
+      addedTwin.quantity += quantity;
+    } else if (action === 'assign' && listed && guest) {
+      (handover === 'ask' ? asks : claims).push({ item: listed, userId: guest.userId, quantity, note });
+    }
+  }
+  return { additions: [...additions.values()], raises: [...raises.values()], claims, asks };
+}
+
+export function changeCount({ additions, raises, claims, asks }: ListChanges): number {
+  return additions.length + raises.length + claims.length + asks.length;
+}
+
+/** Why the additions do not fit on a list that has `listed` items. */
+export function roomProblem({ additions }: ListChanges, listed: number): string | null {
+  const room = Math.max(0, MAX_BRING_ITEMS - listed);
+  if (additions.length <= room) return null;
+  const left = room === 0 ? 'this one is full' : `this one has room for ${room} more`;
+  return `A list can have up to ${MAX_BRING_ITEMS.toLocaleString('en')} items, and ${left}`;
+}

@@ -1,0 +1,80 @@
+import type { BringItem } from '../../contract';
+import { tidyLine } from '../../text';
+import { countText } from '../wording';
+import type { ListContext } from './types';
+
+/*
+ * A copied line reads "☐ Ice — Sam (2 bags) ✓, 1 of 3 bags still needed". Its shape is what lets any phone tell
+ * it from what people add later: the long dash ends the label, and every name that was on the list has a tick.
+ * So those characters are kept out of the labels, names and notes in it.
+ */
+export const DIVIDER = ' — ';
+export const CLAIMED = '✓';
+export const STILL_NEEDED = 'still needed';
+export const EVERYONES_OWN = 'everyone brings their own';
+export const TITLE_START = 'Bring list: ';
+export const INVITATION = 'Put your name after a line, or add a line.';
+
+/** Which event the copy is of, how many items it had, and a digest of its lines. */
+export const VERSION_MARK = /\(list ([0-9a-z]{3})-(\d{1,4})-([0-9a-z]{5})\)/;
+
+/** FNV-1a. It only has to tell versions of one list apart. */
+function digest(text: string, length: number): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(36).padStart(length, '0').slice(-length);
+}
+
+export function copiedLabel(label: string): string {
+  return label.replaceAll('—', '–');
+}
+
+function plainWords(text: string): string {
+  return tidyLine(text.replace(/[,✓—]/g, ' '));
+}
+
+/** One entry for each claim, such as "Sam (2 bags: crushed) ✓". */
+export function claimEntries(item: BringItem, names: ReadonlyMap<string, string>): string[] {
+  return item.claims.map(({ userId, quantity, note, unsure }) => {
+    const amount = item.quantity > 1 || quantity > 1 ? countText(quantity, item.unit) : null;
+    const details = [amount, note].filter(Boolean).join(': ');
+    const name = `${names.get(userId) ?? 'A guest'}${details && ` (${details})`}${unsure ? ' (maybe)' : ''}`;
+    return `${plainWords(name)} ${CLAIMED}`;
+  });
+}
+
+function needEntry({ quantity, remaining, unit }: BringItem): string {
+  if (quantity === 1 && !unit) return STILL_NEEDED;
+  const part = remaining < quantity ? `${remaining} of ` : '';
+  return `${part}${plainWords(countText(quantity, unit))} ${STILL_NEEDED}`;
+}
+
+function itemLine(item: BringItem, names: ReadonlyMap<string, string>): string {
+  const isOpen = item.remaining > 0;
+  const entries = item.everyonesOwn
+    ? [EVERYONES_OWN]
+    : [...claimEntries(item, names), ...(isOpen ? [needEntry(item)] : [])];
+  return `${isOpen || item.everyonesOwn ? '☐' : '☑'} ${copiedLabel(item.label)}${DIVIDER}${entries.join(', ')}`;
+}
+
+export function namesById({ event }: Pick<ListContext, 'event'>): Map<string, string> {
+  return new Map(event.guests.map((guest) => [guest.userId, guest.displayName]));
+}
+
+/** The list as a message for a group chat: its sections, what is still needed and who has what. */
+export function listAsText({ event, items }: Pick<ListContext, 'event' | 'items'>): string {
+  const names = namesById({ event });
+  // Items without a section go first, or they would read as part of the section above.
+  const sections = new Map<string | null, string[]>([[null, []]]);
+  for (const item of items) {
+    const lines = sections.get(item.section) ?? [];
+    sections.set(item.section, lines);
+    lines.push(itemLine(item, names));
+  }
+  const blocks = [...sections]
+    .filter(([, lines]) => lines.length > 0)
+    .map(([section, lines]) => [...(section ? [`${copiedLabel(section)}:`] : []), ...lines].join('\n'));
+  const mark = `(list ${digest(event.id, 3)}-${items.length}-${digest(blocks.join('\n'), 5)})`;
+  return [`${TITLE_START}${event.title}\n${INVITATION}`, ...blocks, mark].join('\n\n');
+}
