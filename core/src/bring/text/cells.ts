@@ -27,7 +27,7 @@ const QUOTED_CELL = /(^|[\t;,])("(?:[^"]|""){0,500}")(?=([\t;,]|$))/gm;
 /** The lines of a text, with a spreadsheet cell that holds line breaks kept on its row. */
 export function splitLines(text: string): string[] {
   return text
-    .replace(/^\ufeff/, '')
+    .replace(/\ufeff/g, '')
     .replace(/\r\n?|[\u2028\u2029\u0085\v\f]/g, '\n')
     .replace(QUOTED_CELL, (all, before: string, cell: string, after: string) =>
       before || after ? before + cell.replace(/\n/g, ' ') : all,
