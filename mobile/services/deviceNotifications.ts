@@ -1,0 +1,71 @@
+import { isRunningInExpoGo } from 'expo';
+import type * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushMessage } from './pushGateway';
+import type { Reminder } from './reminders';
+
+const CHANNEL = 'reminders';
+
+/** Loaded on first use, and never in Expo Go on Android, where importing it throws. */
+function library(): typeof ExpoNotifications | null {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return Platform.OS === 'android' && isRunningInExpoGo() ? null : require('expo-notifications');
+}
+
+function messageOf({ request: { content } }: ExpoNotifications.Notification): PushMessage {
+  return { title: content.title ?? '', body: content.body ?? '', path: String(content.data?.path ?? '/') };
+}
+
+export function onNotificationArrived(handler: (message: PushMessage) => void): () => void {
+  const listening = library()?.addNotificationReceivedListener((arrived) => handler(messageOf(arrived)));
+  return () => listening?.remove();
+}
+
+/** Hears taps on notifications, starting with the one that launched the app. */
+export function onNotificationOpened(handler: (message: PushMessage) => void): () => void {
+  const notifications = library();
+  if (!notifications) return () => undefined;
+  const open = ({ notification }: ExpoNotifications.NotificationResponse): void => {
+    notifications.clearLastNotificationResponse();
+    handler(messageOf(notification));
+  };
+  const launch = notifications.getLastNotificationResponse();
+  if (launch) open(launch);
+  const listening = notifications.addNotificationResponseReceivedListener(open);
+  return () => listening.remove();
+}
+
+/** The platform's own token, or null where notifications are off or the build has no push entitlement. */
+export async function devicePushToken(): Promise<string | null> {
+  const notifications = library();
+  if (!notifications || !(await notifications.getPermissionsAsync()).granted) return null;
+  return notifications.getDevicePushTokenAsync().then(
+    ({ data }) => String(data),
+    () => null,
+  );
+}
+
+/** Asks once, at the moment when there is first something to be reminded of. */
+async function mayNotify(notifications: typeof ExpoNotifications): Promise<boolean> {
+  // Android shows its prompt only to an app that has a channel.
+  await notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Reminders',
+    importance: notifications.AndroidImportance.DEFAULT,
+  });
+  const { granted, status } = await notifications.getPermissionsAsync();
+  return status === 'undetermined' ? (await notifications.requestPermissionsAsync()).granted : granted;
+}
+
+/** Makes these the only notifications that are scheduled. */
+export async function replaceScheduled(reminders: Reminder[]): Promise<void> {
+  const notifications = library();
+  if (!notifications) return;
+  await notifications.cancelAllScheduledNotificationsAsync();
+  if (reminders.length === 0 || !(await mayNotify(notifications))) return;
+  for (const { title, body, path, at } of reminders) {
+    await notifications.scheduleNotificationAsync({
+      content: { title, body, data: { path } },
+      trigger: { type: notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  }
+}

@@ -1,0 +1,70 @@
+import { fireTestPush, pushGateway } from './pushGateway';
+import { plannedReminders, scheduleReminders } from './reminders';
+
+const mockPhone = { status: 'undetermined', scheduled: [], prompts: 0 };
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: async () => null,
+  addNotificationReceivedListener: () => ({ remove() {} }),
+  getPermissionsAsync: async () => ({ status: mockPhone.status, granted: mockPhone.status === 'granted' }),
+  async requestPermissionsAsync() {
+    Object.assign(mockPhone, { status: 'granted', prompts: mockPhone.prompts + 1 });
+    return { granted: true };
+  },
+  cancelAllScheduledNotificationsAsync: async () => void (mockPhone.scheduled = []),
+  scheduleNotificationAsync: async ({ content, trigger }) =>
+    mockPhone.scheduled.push([new Date(trigger.date).toISOString(), content.title, content.body]),
+}));
+
+const potluck = { id: 'potluck', title: 'Potluck', startsAt: '2027-06-12T18:00:00Z' };
+const withIce = (quantity, event = potluck) => [
+  { ...event, items: [{ label: 'Ice', unit: 'bags', claims: [{ userId: 'sam', quantity }] }] },
+];
+const remind = (bag, events = []) =>
+  scheduleReminders(
+    plannedReminders({ bag, events, userId: 'sam', timeZone: 'UTC', now: Date.UTC(2027, 5) }),
+  );
+
+beforeEach(async () => {
+  await remind([]);
+  Object.assign(mockPhone, { status: 'undetermined', prompts: 0 });
+});
+
+test('one reminder follows my claim and the event, and goes with the claim', async () => {
+  await Promise.all([
+    remind(withIce(1)),
+    remind(withIce(2, { ...potluck, startsAt: '2027-06-13T12:00:00Z' })),
+  ]);
+  expect(mockPhone).toMatchObject({
+    prompts: 1,
+    scheduled: [
+      ['2027-06-12T12:00:00.000Z', 'Potluck is tomorrow at 12:00', "You're bringing 2 bags of ice."],
+    ],
+  });
+  await remind([]);
+  expect(mockPhone.scheduled).toEqual([]);
+});
+
+test('only the host is reminded of what is still needed', async () => {
+  const event = { ...potluck, state: 'upcoming', bring: { total: 3, covered: 2 } };
+  await remind([], [event]);
+  expect(mockPhone).toMatchObject({ prompts: 0, scheduled: [] });
+  await remind([], [{ ...event, canManage: true }]);
+  expect(mockPhone.scheduled.map(([, , body]) => body)).toEqual(['1 thing is still needed.']);
+});
+
+test('someone who refused notifications is not asked again', async () => {
+  mockPhone.status = 'denied';
+  await remind(withIce(1));
+  expect(mockPhone).toMatchObject({ prompts: 0, scheduled: [] });
+});
+
+test('a test push reaches a handler until it stops listening', () => {
+  const handler = jest.fn();
+  const stop = pushGateway.onReceive(handler);
+  fireTestPush();
+  stop();
+  fireTestPush();
+  expect(handler).toHaveBeenCalledTimes(1);
+});

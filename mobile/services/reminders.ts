@@ -1,0 +1,58 @@
+import { clockText } from '@social-plans/core';
+import { reminderText, reminderTime, thingsToPack } from '@social-plans/core/bring/bag';
+import type { Answer, EventSummary } from '@social-plans/core/contract';
+import { replaceScheduled } from './deviceNotifications';
+import type { PushMessage } from './pushGateway';
+
+// iOS keeps 64 scheduled notifications.
+const MOST_REMINDERS = 60;
+
+export interface Reminder extends PushMessage {
+  at: number;
+}
+
+interface ReminderSources {
+  bag: Answer<'GET /bag'>['events'];
+  /** My upcoming events, which say what is still needed at those that I host. */
+  events: EventSummary[];
+  userId: string;
+  timeZone: string;
+  now: number;
+}
+
+/** One reminder for each event that I bring something to, or host while anything is still needed. */
+export function plannedReminders({ bag, events, userId, timeZone, now }: ReminderSources): Reminder[] {
+  const hosted = events.filter(({ canManage, state }) => canManage && state === 'upcoming');
+  const stillNeeded = new Map(hosted.map(({ id, bring }) => [id, bring.total - bring.covered]));
+  const things = new Map(bag.map(({ id, items }) => [id, thingsToPack(items, userId)]));
+  return [...new Map([...bag, ...hosted].map((event) => [event.id, event])).values()]
+    .flatMap(({ id, title, startsAt }) => {
+      const body = reminderText(things.get(id) ?? [], stillNeeded.get(id) ?? 0);
+      const at = reminderTime(startsAt, timeZone);
+      if (body === null || at <= now) return [];
+      return {
+        title: `${title} is tomorrow at ${clockText(startsAt, timeZone)}`,
+        body,
+        path: `/event/${id}?tab=bring`,
+        at,
+      };
+    })
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MOST_REMINDERS);
+}
+
+let latest: { plan: string; done: Promise<void> } = { plan: '', done: Promise.resolve() };
+
+/** Replaces what is scheduled, one change after the other, so that two quick claims leave one reminder. */
+export function scheduleReminders(reminders: Reminder[]): Promise<void> {
+  const plan = JSON.stringify(reminders);
+  if (plan === latest.plan) return latest.done;
+  const done = latest.done
+    .then(() => replaceScheduled(reminders))
+    .catch((error: unknown) => {
+      latest.plan = '';
+      console.warn('The reminders could not be scheduled', error);
+    });
+  latest = { plan, done };
+  return done;
+}
