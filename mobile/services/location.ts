@@ -1,0 +1,22 @@
+import { roundCoordinate, type Point } from '@social-plans/core';
+import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+
+const PATIENCE_MS = 15_000;
+
+/** Roughly where the device is. The exact position never leaves this function. */
+export async function locateDevice(): Promise<Point | 'denied' | 'unavailable'> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    if ((await requestForegroundPermissionsAsync()).status !== 'granted') return 'denied';
+    // Indoors a fix may never come, and the library has no timeout.
+    const { coords } = await Promise.race([
+      getCurrentPositionAsync({ accuracy: Accuracy.Low }),
+      new Promise<never>((_, reject) => (timer = setTimeout(reject, PATIENCE_MS))),
+    ]);
+    return { lat: roundCoordinate(coords.latitude), lng: roundCoordinate(coords.longitude) };
+  } catch {
+    return 'unavailable';
+  } finally {
+    clearTimeout(timer);
+  }
+}
