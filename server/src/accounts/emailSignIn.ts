@@ -1,6 +1,7 @@
-import type { SessionAnswer } from '@social-plans/core/contract';
+import type { ParsedBody, SessionAnswer } from '@social-plans/core/contract';
 import type { FastifyRequest } from 'fastify';
-import { inTransaction, type Services } from '../http/context';
+import { adoptGuestSession } from '../eventLinks/merge';
+import { inTransaction, type Services, type Viewer } from '../http/context';
 import { publicRoute } from '../http/handlers';
 import { addressOf } from '../http/rateLimits';
 import { conflict, signedOut } from '../http/refusals';
@@ -8,7 +9,13 @@ import { startSession } from '../http/sessions';
 import { hashPassword, passwordMatches } from './passwords';
 import { createUser } from './users';
 
-async function signUp(services: Services, email: string, password: string): Promise<SessionAnswer> {
+type Credentials = ParsedBody<'POST /auth/email'>;
+
+async function signUp(
+  services: Services,
+  { email, password }: Credentials,
+  viewer: Viewer | null,
+): Promise<SessionAnswer> {
   const hash = await hashPassword(password);
   return inTransaction(services, async (ctx) => {
     const user = await createUser(ctx, 'member');
@@ -22,11 +29,16 @@ async function signUp(services: Services, email: string, password: string): Prom
       throw conflict('email_taken', 'That address already has an account. Sign in instead.', {
         field: 'email',
       });
+    await adoptGuestSession(ctx, viewer, user.id);
     return startSession(ctx, user);
   });
 }
 
-async function signIn(services: Services, email: string, password: string): Promise<SessionAnswer> {
+async function signIn(
+  services: Services,
+  { email, password }: Credentials,
+  viewer: Viewer | null,
+): Promise<SessionAnswer> {
   const account = await services.database.db
     .selectFrom('passwords')
     .innerJoin('users', 'users.id', 'passwords.userId')
@@ -35,7 +47,10 @@ async function signIn(services: Services, email: string, password: string): Prom
     .executeTakeFirst();
   if (!(await passwordMatches(password, account?.hash)))
     throw signedOut("That address and password don't match");
-  return inTransaction(services, (ctx) => startSession(ctx, account!));
+  return inTransaction(services, async (ctx) => {
+    await adoptGuestSession(ctx, viewer, account!.id);
+    return startSession(ctx, account!);
+  });
 }
 
 function emailOf(request: FastifyRequest): string {
@@ -47,5 +62,5 @@ export const emailSignIn = publicRoute('POST /auth/email', {
     { most: 10, minutes: 1, per: (request) => `${emailOf(request)} ${addressOf(request)}` },
     { most: 100, minutes: 60, per: emailOf },
   ],
-  run: (services, { body }) => (body.create ? signUp : signIn)(services, body.email, body.password),
+  run: (services, { body }, viewer) => (body.create ? signUp : signIn)(services, body, viewer),
 });

@@ -1,0 +1,18 @@
+import { isoSpan } from '@social-plans/core';
+import type { Invitation } from '@social-plans/core/contract';
+import { loadUser } from '../accounts/users';
+import { bringSummaries } from '../bring/summaries';
+import { stateOf, type EventRow } from '../events/access';
+import type { Reader } from '../http/context';
+
+export async function describeInvitation(ctx: Reader, event: EventRow): Promise<Invitation> {
+  const { total, covered } = (await bringSummaries(ctx, [event], event.managerId)).get(event.id)!;
+  return {
+    title: event.title,
+    ...isoSpan(event),
+    timeZone: event.timeZone,
+    state: stateOf(event, ctx.now),
+    hostName: (await loadUser(ctx, event.managerId))!.displayName,
+    stillNeeded: total - covered,
+  };
+}

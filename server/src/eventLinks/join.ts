@@ -1,0 +1,71 @@
+import type { Admission, EventInvitation, ParsedBody } from '@social-plans/core/contract';
+import { createUser } from '../accounts/users';
+import { requireAnswerOpen, requireUpcoming, type EventRow } from '../events/access';
+import { addGuests } from '../events/guests';
+import { recordRsvp } from '../events/rsvp';
+import type { Reader, Viewer, Writer } from '../http/context';
+import { badInput, Refusal } from '../http/refusals';
+import { startSession } from '../http/sessions';
+import { notify } from '../inbox/notify';
+import { reaches, userOfSession } from './callers';
+import { eventByLink } from './eventLink';
+import { describeInvitation } from './invitation';
+import { placeOf, type Place } from './places';
+
+export function keptOut(): Refusal {
+  return new Refusal(403, 'removed', 'The host took you off the guest list. Only they can put you back.');
+}
+
+async function placeUnlessRemoved(ctx: Reader, event: EventRow, userId: string): Promise<Place | undefined> {
+  const place = await placeOf(ctx, event.id, userId);
+  if (place?.removed) throw keptOut();
+  return place;
+}
+
+export async function previewEventLink(
+  ctx: Reader,
+  code: string,
+  viewer: Viewer | null,
+): Promise<EventInvitation> {
+  const event = await eventByLink(ctx, code);
+  const user = reaches(viewer, event.id) ? await userOfSession(ctx, viewer) : undefined;
+  const place = user && (await placeUnlessRemoved(ctx, event, user.id));
+  return {
+    ...(await describeInvitation(ctx, event)),
+    joinsAs: user?.displayName ?? null,
+    myPlace: place ? { eventId: event.id, rsvp: place.rsvp } : null,
+  };
+}
+
+/** `token` is the one that `viewer` came from. A session that can be used goes on as it is. */
+export async function joinByLink(
+  ctx: Writer,
+  { code, displayName, rsvp }: ParsedBody<'POST /auth/guest'>,
+  viewer: Viewer | null,
+  token: string | undefined,
+): Promise<Admission> {
+  const caller = await userOfSession(ctx, viewer);
+  const event = await eventByLink(ctx, code);
+  const known = reaches(viewer, event.id) ? caller : undefined;
+  const place = known && (await placeUnlessRemoved(ctx, event, known.id));
+  if (!place) requireUpcoming(event, ctx.now);
+  if (!known && !displayName)
+    throw badInput('displayName', 'Type your name, so that the host knows who you are');
+
+  const user = known ?? (await createUser(ctx, 'guest', displayName));
+  if (!place) {
+    await addGuests(ctx, event.id, [user.id], 'link');
+    await notify(ctx, [event.managerId], {
+      kind: 'event.joined',
+      actorId: user.id,
+      text: `joined ${event.title} by its link`,
+      path: `/event/${event.id}?tab=rsvp`,
+    });
+  }
+  if (rsvp) {
+    requireAnswerOpen(event, place?.rsvp ?? null, rsvp, ctx.now);
+    await recordRsvp(ctx, event, user.id, { value: rsvp });
+  }
+  const session = known ? { token: token!, user } : await startSession(ctx, user);
+  return { ...session, eventId: event.id };
+}

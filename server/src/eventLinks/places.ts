@@ -1,0 +1,13 @@
+import type { Row } from '../db/tables';
+import type { Reader } from '../http/context';
+
+/** Someone's row on an event's guest list. It outlives their removal. */
+export type Place = Row<'eventGuests'>;
+
+export function placeOf({ db }: Reader, eventId: string, userId: string): Promise<Place | undefined> {
+  return db
+    .selectFrom('eventGuests')
+    .selectAll()
+    .where((eb) => eb.and({ eventId, userId }))
+    .executeTakeFirst();
+}
