@@ -12,3 +12,6 @@ export function topicsOverlap(a: Topic, b: Topic): boolean {
 /** The socket's subprotocol. Browsers cannot set headers, so they offer their token as a second one. */
 export const SOCKET_PROTOCOL = 'social-plans';
 export const SOCKET_SIGNED_OUT = 4401;
+
+/** A header on every API answer, by which the app tells our server from whatever else answers in its place. */
+export const SERVER_MARK = 'x-social-plans';

@@ -7,10 +7,10 @@ import type { Reader, WriteContext } from '../http/context';
 import { conflict } from '../http/refusals';
 import { newLinkCode } from '../http/secrets';
 import { handleKey } from './search';
-import { inviteUrl, loadUser } from './users';
+import { inviteUrl, userById } from './users';
 
 export async function describeMe(ctx: Reader, userId: string): Promise<Me> {
-  const user = (await loadUser(ctx, userId))!;
+  const user = (await userById(ctx, userId))!;
   return {
     ...user,
     kind: user.kind === 'guest' ? 'guest' : 'member',

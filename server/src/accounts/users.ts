@@ -6,7 +6,7 @@ import { newLinkCode } from '../http/secrets';
 
 export type User = Row<'users'>;
 
-export const loadUser = parentLoader('users');
+export const userById = parentLoader('users');
 
 /** Select these from a join with `users` to get the contract's `person`. */
 export const PERSON_COLUMNS = ['users.id as userId', 'users.displayName', 'users.photoUrl'] as const;

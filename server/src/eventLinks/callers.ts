@@ -1,4 +1,4 @@
-import { loadUser, type User } from '../accounts/users';
+import { userById, type User } from '../accounts/users';
 import type { Reader, Viewer } from '../http/context';
 
 /**
@@ -7,7 +7,7 @@ import type { Reader, Viewer } from '../http/context';
  */
 export async function userOfSession(ctx: Reader, viewer: Viewer | null): Promise<User | undefined> {
   if (!viewer) return undefined;
-  const user = await loadUser(ctx, viewer.id);
+  const user = await userById(ctx, viewer.id);
   const session = await ctx.db
     .selectFrom('sessions')
     .select('userId')

@@ -1,6 +1,6 @@
 import { isoSpan } from '@social-plans/core';
 import type { Invitation } from '@social-plans/core/contract';
-import { loadUser } from '../accounts/users';
+import { userById } from '../accounts/users';
 import { bringSummaries } from '../bring/summaries';
 import { stateOf, type EventRow } from '../events/access';
 import type { Reader } from '../http/context';
@@ -12,7 +12,7 @@ export async function describeInvitation(ctx: Reader, event: EventRow): Promise<
     ...isoSpan(event),
     timeZone: event.timeZone,
     state: stateOf(event, ctx.now),
-    hostName: (await loadUser(ctx, event.managerId))!.displayName,
+    hostName: (await userById(ctx, event.managerId))!.displayName,
     stillNeeded: total - covered,
   };
 }

@@ -1,6 +1,6 @@
 import { DAY, PERSONAL_LINK_DAYS, toIso } from '@social-plans/core';
 import type { Admission, Answer, PersonalInvitation } from '@social-plans/core/contract';
-import { loadUser } from '../accounts/users';
+import { userById } from '../accounts/users';
 import type { Row } from '../db/tables';
 import { loadEvent, type EventRow } from '../events/access';
 import type { Reader, Viewer, Writer } from '../http/context';
@@ -73,7 +73,7 @@ export async function previewPersonalLink(
   return {
     effect: await effectFor(ctx, event, link, viewer),
     ...(await describeInvitation(ctx, event)),
-    guestName: (await loadUser(ctx, link.userId))!.displayName,
+    guestName: (await userById(ctx, link.userId))!.displayName,
   };
 }
 
@@ -86,7 +86,7 @@ export async function redeemPersonalLink(
 ): Promise<Admission> {
   const { eventId, userId } = await workingLink(ctx, code);
   const caller = await userOfSession(ctx, viewer);
-  const guest = (await loadUser(ctx, userId))!;
+  const guest = (await userById(ctx, userId))!;
   const event = (await loadEvent(ctx, eventId))!;
   // Read again under the event's lock, so that of two people who open it at once only one gets in.
   const link = await workingLink(ctx, code);

@@ -1,6 +1,6 @@
 import { headcountOf, isoSpan, type Diet } from '@social-plans/core';
 import type { EventDetail, Guest } from '@social-plans/core/contract';
-import { loadUser } from '../accounts/users';
+import { userById } from '../accounts/users';
 import type { ReadContext } from '../http/context';
 import { eventAsGuest, stateOf, type EventAccess } from './access';
 import { guestsOf, type GuestWithName } from './guests';
@@ -22,7 +22,7 @@ export async function describeEvent(
 ): Promise<EventDetail> {
   const guests = await guestsOf(ctx, event.id);
   const host = guests.find(({ userId }) => userId === event.hostId) ?? {
-    ...(await loadUser({ ...ctx, writing: false }, event.hostId))!,
+    ...(await userById({ ...ctx, writing: false }, event.hostId))!,
     userId: event.hostId,
   };
   return {

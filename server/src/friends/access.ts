@@ -1,5 +1,5 @@
 import type { ParsedBody, Profile } from '@social-plans/core/contract';
-import { loadUser, PROFILE_COLUMNS, type User } from '../accounts/users';
+import { userById, PROFILE_COLUMNS, type User } from '../accounts/users';
 import type { Row } from '../db/tables';
 import type { ReadContext, Reader } from '../http/context';
 import { badInput, notFound, Refusal } from '../http/refusals';
@@ -20,7 +20,7 @@ export function pairOf(a: string, b: string): string {
 async function relationWith(ctx: ReadContext, otherId: string): Promise<Relation> {
   let other: User | undefined;
   for (const userId of [ctx.me.id, otherId].sort()) {
-    const user = await loadUser(ctx, userId);
+    const user = await userById(ctx, userId);
     if (userId === otherId) other = user;
   }
   if (other?.kind !== 'member') throw notFound('person');

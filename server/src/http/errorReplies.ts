@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDuplicate, isOutage } from '../db/failures';
+import { JSON_HEADERS } from './jsonHeaders';
 import { badInput, conflict, Refusal } from './refusals';
 
 function asRefusal(error: FastifyError): Refusal {
@@ -36,6 +37,6 @@ export function replyWithError(
   if (status >= 500) request.log.error({ route: request.routeOptions.url, stack: error.stack }, code);
   void reply
     .status(status)
-    .type('application/json')
+    .headers(JSON_HEADERS)
     .send(JSON.stringify({ error: { code, message, details } }));
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Services, Viewer } from './context';
 import { RawAnswer, type Handler } from './handlers';
 import { limiter, PER_ADDRESS, PER_USER } from './rateLimits';
+import { JSON_HEADERS } from './jsonHeaders';
 import { forbidden, notFound, signedOut } from './refusals';
 import { bearerToken, findViewer } from './sessions';
 
@@ -14,7 +15,6 @@ declare module 'fastify' {
 }
 
 const NO_FIELDS = z.object({});
-const JSON_HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };
 
 function schemaOf({ route, audience }: Handler): FastifySchema {
   const { summary, query, body, answer = NO_FIELDS } = routes[route] as RouteSchemas;

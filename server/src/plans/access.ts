@@ -6,7 +6,7 @@ import { conflict, forbidden, notFound } from '../http/refusals';
 
 export type PlanRow = Row<'plans'>;
 
-export const loadPlan = parentLoader('plans');
+export const planById = parentLoader('plans');
 
 const placeInPlan = precompiled((db, { planId, userId }: { planId: string; userId: string }) =>
   db.selectFrom('planPeople').select('userId').where('planId', '=', planId).where('userId', '=', userId),
@@ -22,7 +22,7 @@ const planOfMySlot = precompiled((db, { slotId, userId }: { slotId: string; user
 );
 
 export async function planAsVoter(ctx: ReadContext, planId: string): Promise<PlanRow> {
-  const plan = await loadPlan(ctx, planId);
+  const plan = await planById(ctx, planId);
   const [place] = plan ? await placeInPlan(ctx.db, { planId, userId: ctx.me.id }) : [];
   if (!plan || !place) throw notFound('plan');
   return plan;

@@ -6,7 +6,7 @@ import type { ReadContext, WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { pageOf } from '../http/paging';
 import {
-  loadPlan,
+  planById,
   planAsOrganizer,
   planAsVoter,
   planOfSlotAsVoter,
@@ -76,7 +76,7 @@ export const planHandlers: Handler[] = [
     limits: NOTIFYING,
     access: myself,
     async run(ctx, me, { body: { id = randomUUID(), inviteeIds, slots, ...fields } }) {
-      const earlier = await loadPlan(ctx, id);
+      const earlier = await planById(ctx, id);
       if (earlier?.organizerId === me.id) return describePlan(ctx, earlier);
       const invited = await onlyFriends(ctx, inviteeIds);
       const plan = await ctx.db

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { HomeHeader } from '@/components/shell/HomeHeader';
+import { Page } from '@/components/ui/Page';
+
+export default function HomePage(): ReactNode {
+  return (
+    <Page>
+      <HomeHeader />
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { NotSavedCard } from '@/components/shell/NotSavedCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Gap } from '@/components/ui/Gap';
+import { List } from '@/components/ui/List';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { useAppSelector } from '@/store/hooks';
+
+export default function NotSavedPage(): ReactNode {
+  const writes = useAppSelector(({ outbox }) => outbox);
+  return (
+    <Page>
+      <PageHeader back title="Not saved" />
+      <List
+        data={writes.filter(({ failure }) => failure)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NotSavedCard write={item} />}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={<EmptyState icon="checkmark-circle-outline" text="Nothing is left to review." />}
+      />
+    </Page>
+  );
+}

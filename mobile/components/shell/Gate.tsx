@@ -1,0 +1,35 @@
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useOptionalMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
+import { meRead } from '@/store/features/account';
+import { useAppSelector } from '@/store/hooks';
+
+const OPEN_TO_ANYONE = /^(sign-in|reset-password|join\/|guest\/\[|invite\/|\+not-found)/;
+const OPEN_TO_GUESTS = /^(event\/\[id\]|guest|not-saved)/;
+
+/** Stands before every screen, and leads to sign-in or profile setup first where those are needed. */
+export function Gate({ screen, children }: { screen: string; children: ReactNode }): ReactNode {
+  const { generation, userId } = useAppSelector(({ session }) => session);
+  const me = useOptionalMe();
+  const awaited = useRead(meRead, userId && !me ? {} : null);
+  const path = usePathname();
+  const { tab } = useGlobalSearchParams<{ tab?: string }>();
+  const params = path === '/' ? {} : { next: tab ? `${path}?tab=${tab}` : path };
+
+  if (generation === 0) return null;
+  if (OPEN_TO_ANYONE.test(screen)) return children;
+  if (!userId) return <Redirect href={{ pathname: '/sign-in', params }} />;
+  if (!me) {
+    return (
+      <Page>
+        <Loaded read={awaited}>{() => null}</Loaded>
+      </Page>
+    );
+  }
+  if (me.kind === 'guest') return OPEN_TO_GUESTS.test(screen) ? children : <Redirect href="/guest" />;
+  if (!me.handle && screen !== 'setup') return <Redirect href={{ pathname: '/setup', params }} />;
+  return children;
+}

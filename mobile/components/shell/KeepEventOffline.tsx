@@ -1,0 +1,9 @@
+import { useKeepFresh } from '@/hooks/useRead';
+import { bringListRead } from '@/store/features/bring';
+import { eventRead } from '@/store/features/events';
+
+export function KeepEventOffline({ id }: { id: string }): null {
+  useKeepFresh(eventRead, { id });
+  useKeepFresh(bringListRead, { id });
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { takeRemedy } from '@/hooks/useRefusalToasts';
+import { describeRefusal } from '@/store/refusals';
+import type { QueuedWrite } from '@/store/slices/outbox';
+import { copyText } from '@/utils/copyText';
+
+export function NotSavedCard({ write }: { write: QueuedWrite }): ReactNode {
+  const client = useClient();
+  const { title, reason, typed, remedy, canRetry } = describeRefusal(write);
+  return (
+    <Card>
+      <Txt variant="row">{title}</Txt>
+      <Txt>{reason}</Txt>
+      {typed ? (
+        <Panel>
+          <Txt selectable numberOfLines={8}>
+            {typed}
+          </Txt>
+        </Panel>
+      ) : null}
+      <Inline wraps>
+        {remedy && <Button small label={remedy.label} onPress={() => takeRemedy(client, write)} />}
+        {canRetry && <Button small label="Retry" onPress={() => client.current().outbox?.retry(write.id)} />}
+        {typed ? (
+          <Button small kind="secondary" label="Copy text" onPress={() => copyText(typed, 'Copied')} />
+        ) : null}
+        <Button
+          small
+          kind="secondary"
+          label="Discard"
+          onPress={() => client.current().outbox?.discard(write.id)}
+        />
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type Role } from 'react-native';
+import { space } from '@/constants/theme';
+
+interface Props {
+  children: ReactNode;
+  /** One line that runs to the edges of a parent with the usual gutter. Otherwise the chips wrap. */
+  scrolls?: boolean;
+  role?: Role;
+  label?: string;
+}
+
+export function ChipRow({ children, scrolls, role, label }: Props): ReactNode {
+  const chips = (
+    <View
+      role={role ?? (label ? 'group' : undefined)}
+      aria-label={label}
+      style={[styles.row, scrolls ? styles.inset : styles.wraps]}
+    >
+      {children}
+    </View>
+  );
+  if (!scrolls) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.tight },
+  wraps: { flexWrap: 'wrap' },
+  inset: { paddingHorizontal: space.gutter },
+  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Txt, type Tone } from './Txt';
+
+interface Props {
+  title: string;
+  caption?: string | null;
+  tone?: Tone;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Controls at the end. They sit beside the row's own target, never inside it. */
+  children?: ReactNode;
+  onPress?(): void;
+  /** Leaves out the line underneath. */
+  last?: boolean;
+}
+
+export function ListRow({ title, caption, tone, icon, leading, children, onPress, last }: Props): ReactNode {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} size={22} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <Txt variant="row" tone={tone}>
+          {title}
+        </Txt>
+        {caption ? (
+          <Txt variant="meta" tone="muted">
+            {caption}
+          </Txt>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View style={[styles.row, !last && styles.ruled]}>
+      {onPress ? (
+        <Tap onPress={onPress} style={styles.main}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  ruled: { borderBottomWidth: 1, borderBottomColor: palette.divider },
+  main: {
+    flex: 1,
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingVertical: space.tight,
+  },
+  words: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET, space } from '@/constants/theme';
+import { goBack } from '@/utils/navigation';
+import { IconDisc } from './IconDisc';
+import { Inline } from './Inline';
+import { Txt } from './Txt';
+
+/** A page's title, with its controls as children at the end. */
+export function PageHeader({
+  title,
+  back,
+  children,
+}: {
+  title: string;
+  back?: boolean;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Inline style={styles.header}>
+      {back && <IconDisc icon="chevron-back" label="Back" onPress={goBack} />}
+      <Txt variant={back ? 'heading' : 'page'} numberOfLines={2} style={styles.title}>
+        {title}
+      </Txt>
+      {children}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TARGET,
+    gap: space.gap,
+    marginBottom: space.tight,
+    paddingHorizontal: space.gutter,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { useCallback, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, palette, radius, shadow, space } from '@/constants/theme';
+import { Button } from './Button';
+import { Inline } from './Inline';
+import { hideToast, hostToasts, toastFor } from './toast';
+import { Txt } from './Txt';
+
+// Above the tab bar and pinned footers.
+const LIFT = 108;
+
+export function ToastHost(): ReactNode {
+  const host = useId();
+  const subscribe = useCallback((listener: () => void) => hostToasts(host, listener), [host]);
+  const showing = useSyncExternalStore(subscribe, () => toastFor(host));
+  const { bottom } = useSafeAreaInsets();
+  const action = showing?.action;
+  return (
+    <View role="status" aria-live="polite" style={[styles.lane, { bottom: bottom + LIFT }]}>
+      {showing && (
+        <Inline style={[styles.toast, !action && styles.passive]}>
+          <Txt tone="card" style={styles.text}>
+            {showing.text}
+          </Txt>
+          {action && (
+            <Button
+              small
+              kind="dim"
+              label={action.label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...shadow.floating,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 2 * space.gutter,
+    minHeight: 52,
+    paddingStart: 16,
+    paddingEnd: 6,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    backgroundColor: palette.ink,
+  },
+  passive: { pointerEvents: 'none' },
+  text: { flex: 1 },
+  action: { maxWidth: '50%' },
+});

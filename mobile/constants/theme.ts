@@ -1,0 +1,63 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const palette = {
+  ink: '#1C1C1E',
+  /** A second button on ink. */
+  inkRaised: '#3A3A3C',
+  card: '#FFFFFF',
+  frost: 'rgba(255, 255, 255, 0.88)',
+  field: '#F2F2F7',
+  divider: '#E5E5EA',
+  muted: '#636366',
+  mutedOnPage: '#3C3C43',
+  mutedOnInk: '#D1D1D6',
+  alert: '#D70015',
+  alertOnInk: '#FF8A80',
+  progress: '#3F7D54',
+  sage: '#B8D4BE',
+  night: '#252525',
+  onNight: '#F3F3F3',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  page: ['#E0E0E0', '#B8D4BE', '#FFFFFF'],
+  avatars: ['#F6D7B0', '#E3C8EE', '#C5DAF5', '#F7C9C6', '#E8E6B4', '#BFE3DC'],
+} as const;
+
+export const radius = { card: 24, field: 16, bubble: 18, pill: 999 } as const;
+export const space = { gutter: 20, gap: 12, tight: 8 } as const;
+
+export const MIN_TARGET = 44;
+/** The app's width in a wide window. */
+export const COLUMN_WIDTH = 560;
+/** What a tab's list leaves free at its foot for the floating tab bar. */
+export const TAB_BAR_CLEARANCE = 130;
+
+export const shadow = {
+  card: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.08)' },
+  floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' },
+} as const;
+
+// The web shows text before the font has arrived.
+const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+export const typeface = {
+  regular: `Figtree_400Regular${fallback}`,
+  semibold: `Figtree_600SemiBold${fallback}`,
+  bold: `Figtree_700Bold${fallback}`,
+} as const;
+
+export const textStyles = {
+  page: { fontFamily: typeface.bold, fontSize: 30, lineHeight: 36 },
+  heading: { fontFamily: typeface.bold, fontSize: 24, lineHeight: 30 },
+  title: { fontFamily: typeface.bold, fontSize: 20, lineHeight: 26 },
+  row: { fontFamily: typeface.semibold, fontSize: 16, lineHeight: 21 },
+  input: { fontFamily: typeface.regular, fontSize: 16 },
+  body: { fontFamily: typeface.regular, fontSize: 15, lineHeight: 21 },
+  chip: { fontFamily: typeface.semibold, fontSize: 14, lineHeight: 18 },
+  meta: { fontFamily: typeface.regular, fontSize: 13, lineHeight: 17 },
+  label: {
+    fontFamily: typeface.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;

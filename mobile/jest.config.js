@@ -1,0 +1,18 @@
+const preset = require('jest-expo/jest-preset');
+
+const [untransformed, ...otherIgnores] = preset.transformIgnorePatterns;
+const SHIPPED_AS_MODULES = 'immer|react-redux|color|@shopify/flash-list|standard-navigation';
+
+module.exports = {
+  testTimeout: 120_000,
+  globalSetup: './testing/startServer.js',
+  globalTeardown: './testing/stopServer.js',
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: './testing/resolver.js',
+    setupFilesAfterEnv: ['./testing/setup.tsx'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`), ...otherIgnores],
+  })),
+};

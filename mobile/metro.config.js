@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const LIGHTER_BUILDS = {
+  // 44 kB of time zone rules in place of 735 kB.
+  'moment-timezone': 'moment-timezone/builds/moment-timezone-with-data-10-year-range',
+  // expo-router would pull 17 MB of fonts that we never show into Android.
+  '@expo-google-fonts/material-symbols': '@expo-google-fonts/material-symbols/useFonts',
+};
+
+const config = getDefaultConfig(__dirname);
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, LIGHTER_BUILDS[name] ?? name, platform);
+
+module.exports = config;

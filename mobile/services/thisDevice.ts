@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import type { Device } from '@/store/device';
+import { newId } from '@/utils/newId';
+import { httpTransport } from './http';
+import { onBrowserNetwork, openSocket, secret, serverUrl } from './platform';
+
+// NetInfo's default is to poll a Google address. Our own requests decide whether we are offline.
+NetInfo.configure({
+  reachabilityUrl: `${serverUrl}/health`,
+  reachabilityTest: async ({ status }) => status === 200,
+  reachabilityShouldRun: () => false,
+  useNativeReachability: false,
+});
+
+export const thisDevice: Device = {
+  transport: httpTransport(serverUrl),
+  storage: AsyncStorage,
+  secret,
+  newId,
+  openSocket: (token) => openSocket(`${serverUrl.replace(/^http/, 'ws')}/chat`, token),
+  onWake(wake) {
+    let network: string | undefined;
+    const stopNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
+      const before = network;
+      network = `${type} ${isConnected}`;
+      if (before && before !== network) wake();
+    });
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && wake());
+    const stopBrowser = onBrowserNetwork(wake);
+    return () => {
+      stopNetInfo();
+      stopBrowser();
+      appState.remove();
+    };
+  },
+};

@@ -1,0 +1,178 @@
+import type { Topic } from '@social-plans/core';
+import type { Answer, Query, Route, SessionAnswer } from '@social-plans/core/contract';
+import { addressOf, UNREACHABLE, type Outcome, type Transport } from '@/services/http';
+import { liveSocket, type LiveSocket, type SocketFrame } from '@/services/liveSocket';
+import type { RouteInput, Submit } from './definitions';
+import type { Device } from './device';
+import './features';
+import { openOutbox, type Outbox, type OutboxNews } from './outbox';
+import { openReads, type Reads } from './reads';
+import { offlineChanged, socketChanged } from './slices/connection';
+import { writesRestored } from './slices/outbox';
+import { serverApi } from './slices/server';
+import { sessionChanged } from './slices/session';
+import { makeStore, type AppStore } from './store';
+import { forgetOtherUsersReads } from './storedReads';
+
+interface Credentials {
+  token: string;
+  userId: string;
+}
+
+/** What belongs to one session, or to being signed out. */
+interface Running {
+  credentials: Credentials | null;
+  send: Transport;
+  reads: Reads;
+  outbox?: Outbox;
+  socket?: LiveSocket;
+}
+
+export type ClientNews = OutboxNews | { type: 'frame'; frame: SocketFrame };
+
+export interface Client {
+  store: AppStore;
+  current(): Running;
+  /** Opens the stored session, if there is one. */
+  start(): Promise<void>;
+  stop(): void;
+  signIn(answer: SessionAnswer): Promise<void>;
+  /** Ends the session and wipes its user's data from the device, unsent writes included. */
+  signOut(): Promise<void>;
+  /** Queues a write. The promise settles when the server has answered, which offline can be days later. */
+  submit: Submit;
+  /** A request that cannot go on without the server's answer. */
+  call<R extends Route>(
+    route: R,
+    input: RouteInput<R> & { query?: Query<R> },
+    stale?: Topic[],
+  ): Promise<Outcome<Answer<R>>>;
+  listen(listener: (news: ClientNews) => void): () => void;
+}
+
+export function createClient(device: Device): Client {
+  const store = makeStore({ fetchRead: (address) => running.reads.fetchRead(address) });
+  const listeners = new Set<(news: ClientNews) => void>();
+  const announce = (news: ClientNews): void => listeners.forEach((listener) => listener(news));
+  let running = assemble(null);
+  let stopWaking: (() => void) | undefined;
+  let switches = 0;
+
+  function noteReachable(reachable: boolean): void {
+    if (store.getState().connection.offline !== reachable) return;
+    store.dispatch(offlineChanged(!reachable));
+    if (!reachable) return;
+    running.outbox?.flush();
+    running.socket?.reconnect();
+  }
+
+  function assemble(credentials: Credentials | null): Running {
+    const send: Transport = async (request) => {
+      const outcome = await device.transport({ ...request, token: credentials?.token });
+      if (running.send !== send) return outcome;
+      const status = outcome.ok ? 200 : outcome.failure.status;
+      noteReachable(status !== 0);
+      // Under /auth a 401 is about what was typed, not about the session.
+      if (status === 401 && credentials && !request.url.startsWith('/auth/')) void leave(credentials);
+      return outcome;
+    };
+    const reads = openReads(store, send, device.storage, credentials?.userId ?? null);
+    const outbox = credentials
+      ? openOutbox({ store, device, send, reads, userId: credentials.userId, announce })
+      : undefined;
+    return { credentials, send, reads, outbox };
+  }
+
+  function connect({ reads, outbox }: Running, token: string): LiveSocket {
+    return liveSocket(() => device.openSocket(token), {
+      onOpen() {
+        store.dispatch(socketChanged(true));
+        reads.markStale();
+        outbox?.flush();
+      },
+      onClose() {
+        store.dispatch(socketChanged(false));
+        // A socket cannot say why it closed. A request finds out whether the network or the session has gone.
+        if (!store.getState().connection.offline) reads.markStale(['me']);
+      },
+      onFrame(frame) {
+        if (frame.type === 'changed') reads.markStale(frame.topics as Topic[]);
+        else announce({ type: 'frame', frame });
+      },
+    });
+  }
+
+  function halt(): void {
+    switches++;
+    for (const part of [running.reads, running.outbox, running.socket]) part?.close();
+  }
+
+  async function switchTo(credentials: Credentials | null): Promise<void> {
+    halt();
+    const turn = switches;
+    const next = assemble(credentials);
+    const restores = await Promise.all([next.reads.restore(), next.outbox?.restore()]);
+    if (turn !== switches) return;
+    running = next;
+    store.dispatch(serverApi.util.resetApiState());
+    store.dispatch(writesRestored([]));
+    store.dispatch(socketChanged(false));
+    for (const restore of restores) restore?.();
+    store.dispatch(sessionChanged(credentials?.userId ?? null));
+    if (credentials) next.socket = connect(next, credentials.token);
+    next.outbox?.flush();
+  }
+
+  /** The user's unsent writes stay on the disk, and go out when the same user signs in again. */
+  async function leave(credentials: Credentials): Promise<void> {
+    await switchTo(null);
+    // Another browser tab may have signed in since.
+    if ((await device.secret.get())?.includes(credentials.token)) await device.secret.remove();
+  }
+
+  return {
+    store,
+    current: () => running,
+    async start() {
+      stopWaking = device.onWake(() => {
+        running.socket?.reconnect();
+        running.reads.markStale(running.socket ? ['me'] : undefined);
+        running.outbox?.flush();
+      });
+      const turn = switches;
+      const stored = await device.secret.get();
+      if (turn === switches) await switchTo(stored ? (JSON.parse(stored) as Credentials) : null);
+    },
+    stop() {
+      stopWaking?.();
+      halt();
+    },
+    async signIn({ token, user }) {
+      const credentials = { token, userId: user.id };
+      halt();
+      await forgetOtherUsersReads(device.storage, user.id);
+      await device.secret.set(JSON.stringify(credentials));
+      await switchTo(credentials);
+    },
+    async signOut() {
+      const { credentials, reads, outbox } = running;
+      if (!credentials) return;
+      halt();
+      void device.transport({ ...addressOf('DELETE /session'), token: credentials.token });
+      await Promise.all([reads.clearStored(), outbox?.clearStored()]);
+      await leave(credentials);
+    },
+    submit: async (definition, input) =>
+      running.outbox?.submit(definition, input) ?? { ok: false, failure: UNREACHABLE },
+    async call(route, { params, query, body }, stale = []) {
+      const { send, reads } = running;
+      const outcome = await send({ ...addressOf(route, { ...params, ...(query as object) }), body });
+      if (outcome.ok) void reads.confirm([], stale);
+      return outcome as Outcome<never>;
+    },
+    listen(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { Topic } from '@social-plans/core';
+import type { Answer, Body, Params, Query, ReadRoute, Route, WriteRoute } from '@social-plans/core/contract';
+import type { Failure, Outcome } from '@/services/http';
+
+export type ReadArgs<R extends ReadRoute> = Params<R> & Query<R>;
+
+export interface ReadDefinition<R extends ReadRoute = ReadRoute> {
+  route: R;
+  /** The hints that make it stale. */
+  topics(args: ReadArgs<R>): Topic[];
+  /** For an answer with `nextCursor`: the list that its pages add to. */
+  pagedBy?: keyof Answer<R> & string;
+  /** Keeps it off the disk, as a search should be. */
+  fleeting?: boolean;
+}
+
+/** A change to every held answer of a read whose arguments include `match`. */
+export interface Patch {
+  route: string;
+  match: object;
+  change?(draft: unknown, args: object): void;
+  /** The whole answer, for a record that the server does not have yet. */
+  seed?: unknown;
+}
+
+export type RouteInput<R extends Route> = (object extends Params<R>
+  ? { params?: never }
+  : { params: Params<R> }) &
+  (unknown extends Body<R> ? { body?: never } : { body: Body<R> });
+
+export type Submit = <Input, R extends WriteRoute>(
+  write: WriteDefinition<Input, R>,
+  input: Input,
+) => Promise<Outcome<Answer<R>>>;
+
+export interface WriteDefinition<Input, R extends WriteRoute = WriteRoute> {
+  /** Stored with unsent writes, as is the input, so both must keep their meaning in later releases. */
+  name: string;
+  route: R;
+  request(input: Input): RouteInput<R>;
+  /** Names it under "Not saved": "Your claim on Ice". */
+  describe(input: Input): string;
+  /** What was typed, to be offered back if it is refused. */
+  typed?(input: Input): string;
+  /** Pure, and safe to run twice: once over each answer while it is pending, and with `answer` once confirmed. */
+  apply?(input: Input, context: { meId: string; answer?: Answer<R> }): Patch[];
+  stale(input: Input): Topic[];
+  /** The ids that it makes. If it is refused, so are the later writes that mention one of them. */
+  creates?(input: Input): string[];
+  /** Words for a refusal, where the server's are not enough. */
+  explain?(input: Input, failure: Failure): string | undefined;
+  /** A one-tap way on from a refusal. */
+  remedy?(input: Input, failure: Failure): { label: string; run(submit: Submit): void } | undefined;
+}
+
+export const readsByRoute = new Map<
+  string,
+  { topics(args: object): Topic[]; pagedBy?: string; fleeting?: boolean }
+>();
+export const writesByName = new Map<string, WriteDefinition<unknown>>();
+
+export function defineRead<R extends ReadRoute>(
+  route: R,
+  options: Omit<ReadDefinition<R>, 'route'>,
+): ReadDefinition<R> {
+  readsByRoute.set(route, options);
+  return { route, ...options };
+}
+
+export function defineWrite<R extends WriteRoute, Input>(
+  route: R,
+  options: Omit<WriteDefinition<Input, R>, 'route'>,
+): WriteDefinition<Input, R> {
+  const definition = { route, ...options };
+  writesByName.set(options.name, definition as unknown as WriteDefinition<unknown>);
+  return definition;
+}
+
+/** `change` edits a draft in place. */
+export function patch<R extends ReadRoute>(
+  { route }: ReadDefinition<R>,
+  match: Partial<ReadArgs<R>>,
+  change: (draft: Answer<R>, args: ReadArgs<R>) => void,
+): Patch {
+  return { route, match, change };
+}
+
+export function seed<R extends ReadRoute>(
+  { route }: ReadDefinition<R>,
+  args: ReadArgs<R>,
+  answer: Answer<R>,
+): Patch {
+  return { route, match: args, seed: answer };
+}

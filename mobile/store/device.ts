@@ -1,0 +1,33 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { Transport } from '@/services/http';
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
+>;
+
+/** All that the data layer needs from the platform, so that it also runs in plain Node. */
+export interface Device {
+  transport: Transport;
+  storage: KeyValueStorage;
+  /** Holds the session. */
+  secret: { get(): Promise<string | null>; set(value: string): Promise<void>; remove(): Promise<void> };
+  newId(): string;
+  openSocket(token: string): WebSocket;
+  /** Calls back when the network changes or the app comes to the front. Returns the way to stop. */
+  onWake(wake: () => void): () => void;
+}
+
+export async function storedKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function storedTexts(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  const pairs = await storage.multiGet(await storedKeys(storage, prefix));
+  return pairs.flatMap(([, text]) => text ?? []);
+}
+
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  // AsyncStorage refuses an empty list.
+  if (keys.length > 0) await storage.multiRemove(keys);
+}

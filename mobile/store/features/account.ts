@@ -1,0 +1,3 @@
+import { defineRead } from '../definitions';
+
+export const meRead = defineRead('GET /me', { topics: () => ['me'] });

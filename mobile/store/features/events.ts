@@ -1,0 +1,4 @@
+import { defineRead } from '../definitions';
+
+export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
+export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });

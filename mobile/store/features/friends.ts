@@ -1,0 +1,3 @@
+import { defineRead } from '../definitions';
+
+export const friendsRead = defineRead('GET /friendships', { topics: () => ['friends'] });

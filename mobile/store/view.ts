@@ -1,0 +1,59 @@
+import { createNextState, createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { Failure } from '@/services/http';
+import { writesByName, type Patch } from './definitions';
+import type { QueuedWrite } from './slices/outbox';
+import { OVERTAKEN, readKey, type Confirmed, type ReadAddress } from './slices/server';
+import type { RootState } from './store';
+
+export interface ReadView<Data> {
+  data: Data | undefined;
+  /** Why there is no data. Null while it is loading, and whenever there is data to show. */
+  failure: Failure | null;
+}
+
+export function confirmedOf(state: RootState, key: string): Confirmed | undefined {
+  return state.server.queries[key]?.data as Confirmed | undefined;
+}
+
+export function patchesFor({ route, args }: ReadAddress, patches: Patch[]): Patch[] {
+  const has = ([name, value]: [string, unknown]): boolean =>
+    (args as Record<string, unknown>)[name] === value;
+  return patches.filter((each) => each.route === route && Object.entries(each.match).every(has));
+}
+
+export function withPatches(value: unknown, patches: Patch[], args: object): unknown {
+  return patches.reduce((current, { change, seed }) => {
+    if (current === undefined) return seed;
+    return change ? createNextState(current, (draft) => void change(draft, args)) : current;
+  }, value);
+}
+
+const patchesOfWrite = weakMapMemoize(
+  (write: QueuedWrite, meId: string) => writesByName.get(write.name)?.apply?.(write.input, { meId }) ?? [],
+);
+
+const selectPendingPatches = createSelector(
+  [(state: RootState) => state.outbox, (state: RootState) => state.session.userId],
+  (writes, meId) => writes.flatMap((write) => (write.failure || !meId ? [] : patchesOfWrite(write, meId))),
+);
+
+/** What the user sees: the confirmed answer with the pending writes laid over it. */
+export function viewSelector(address: ReadAddress): (state: RootState) => ReadView<unknown> {
+  const key = readKey(address);
+  const selectPatches = createSelector([selectPendingPatches], (patches) => patchesFor(address, patches), {
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  });
+  const selectData = createSelector(
+    [(state: RootState) => confirmedOf(state, key)?.value, selectPatches],
+    (value, patches) => withPatches(value, patches, address.args),
+    { devModeChecks: { identityFunctionCheck: 'never' } },
+  );
+  function selectFailure(state: RootState): Failure | null {
+    if (selectData(state) !== undefined) return null;
+    const failure =
+      confirmedOf(state, key)?.refusal ?? (state.server.queries[key]?.error as Failure | undefined);
+    return failure && failure.code !== OVERTAKEN.code ? failure : null;
+  }
+  return createSelector([selectData, selectFailure], (data, failure) => ({ data, failure }));
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { hideToast } from '@/components/ui/toast';
+import { secret, serverUrl } from '@/services/platform';
+import { signUp } from '../../server/src/testing/remote';
+
+export { befriend, evening, hostEvent, PASSWORD } from '../../server/src/testing/remote';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+export const member = (name, profile?) => signUp(serverUrl, name, profile);
+
+/** Starts the whole app on a page, signed in as this person or, with null, signed out. */
+export async function openApp(person, initialUrl = '/') {
+  if (person) await secret.set(person.session);
+  renderRouter('app', { initialUrl });
+  // renderRouter turns on fake timers, which would stall the real server's answers.
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+}
+
+afterEach(async () => {
+  cleanup();
+  hideToast();
+  await secret.remove();
+  await AsyncStorage.clear();
+  // A late animation frame would otherwise run after Jest has torn down.
+  await new Promise((resolve) => setTimeout(resolve, 100));
+});

@@ -1,0 +1,30 @@
+const FIRST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 30_000;
+
+export interface Backoff {
+  /** Runs the action after a wait that doubles each time, unless a run is already planned. */
+  later(): void;
+  /** Drops the planned run and starts from the shortest wait again. */
+  reset(): void;
+}
+
+export function backoff(action: () => void): Backoff {
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    later() {
+      if (timer) return;
+      // The jitter keeps a party's phones from all coming back in the same instant.
+      const wait = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++) * (1 - Math.random() / 2);
+      timer = setTimeout(() => {
+        timer = undefined;
+        action();
+      }, wait);
+    },
+    reset() {
+      clearTimeout(timer);
+      timer = undefined;
+      failures = 0;
+    },
+  };
+}
