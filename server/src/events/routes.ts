@@ -1,12 +1,24 @@
+import { afterGuestRemoved } from '../eventLinks/removal';
 import { onlyFriends } from '../friends/queries';
 import type { WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
-import { conflict, forbidden, notFound } from '../http/refusals';
+import { forbidden } from '../http/refusals';
 import { notify } from '../inbox/notify';
-import { eventAsGuest, eventAsHost, guestActedFor, loadEvent, requireUpcoming } from './access';
+import {
+  eventAsGuest,
+  eventAsHost,
+  guestActedFor,
+  loadEvent,
+  presentGuest,
+  requireAnswerOpen,
+  requireUpcoming,
+} from './access';
 import { insertEvent } from './create';
 import { describeEvent, describeEventById } from './describe';
-import { addGuests, guestIdsOf } from './guests';
+import { latestDiets } from './diets';
+import { callOffEvent, editEvent } from './edit';
+import { addGuests } from './guests';
+import { pageOfEvents } from './list';
 import { dropGuest, recordRsvp } from './rsvp';
 
 function tellInvited(ctx: WriteContext, userIds: string[], eventId: string, title: string): Promise<void> {
@@ -15,6 +27,11 @@ function tellInvited(ctx: WriteContext, userIds: string[], eventId: string, titl
 }
 
 export const eventHandlers: Handler[] = [
+  read('GET /events', {
+    openToGuests: true,
+    access: myself,
+    run: (ctx, _me, { query }) => pageOfEvents(ctx, query),
+  }),
   write('POST /events', {
     limits: [{ most: 200, minutes: 60 }],
     access: myself,
@@ -32,6 +49,20 @@ export const eventHandlers: Handler[] = [
     access: (ctx, { params }) => eventAsGuest(ctx, params.id),
     run: describeEvent,
   }),
+  write('PATCH /events/:id', {
+    access: (ctx, { params }) => eventAsHost(ctx, params.id),
+    async run(ctx, { event }, { body }) {
+      await editEvent(ctx, event, body);
+      return describeEventById(ctx, event.id);
+    },
+  }),
+  write('POST /events/:id/cancel', {
+    access: (ctx, { params }) => eventAsHost(ctx, params.id),
+    async run(ctx, { event }) {
+      await callOffEvent(ctx, event);
+      return describeEventById(ctx, event.id);
+    },
+  }),
   write('POST /events/:id/guests', {
     access: (ctx, { params }) => eventAsHost(ctx, params.id),
     async run(ctx, { event }, { body }) {
@@ -46,8 +77,9 @@ export const eventHandlers: Handler[] = [
     async run(ctx, { event }, { params }) {
       if (params.userId === ctx.me.id)
         throw forbidden('The host stays on the guest list. Cancel the event instead.');
-      if (!(await guestIdsOf(ctx, event.id)).includes(params.userId)) throw notFound('guest');
-      await dropGuest(ctx, event, params.userId);
+      const guest = await presentGuest(ctx, event.id, params.userId);
+      await dropGuest(ctx, event, guest.userId);
+      await afterGuestRemoved(ctx, event, guest);
     },
   }),
   write('POST /events/:id/rsvp', {
@@ -55,12 +87,9 @@ export const eventHandlers: Handler[] = [
     access: (ctx, { params }) => eventAsGuest(ctx, params.id),
     async run(ctx, access, { body }) {
       const guest = await guestActedFor(ctx, access, body.userId);
-      requireUpcoming(access.event, ctx.now);
-      const changesAnswer = guest.rsvp !== null && guest.rsvp !== body.value;
-      if (changesAnswer && access.event.startsAt <= ctx.now) {
-        throw conflict('event_started', "Answers can't change once the event has started");
-      }
+      requireAnswerOpen(access.event, guest.rsvp, body.value, ctx.now);
       await recordRsvp(ctx, access.event, guest.userId, body);
     },
   }),
+  read('GET /me/diets', { openToGuests: true, access: myself, run: latestDiets }),
 ];
