@@ -8,6 +8,7 @@ module.exports = {
   globalSetup: './testing/startServer.js',
   globalTeardown: './testing/stopServer.js',
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: './testing/resolver.js',
