@@ -1,13 +1,14 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no short path for `MD3LightTheme` or for a type, and would bundle the whole library.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { palette, typeface } from './theme';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: typeface.semibold, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.ink,
     onPrimary: palette.card,
     primaryContainer: palette.sage,
@@ -22,6 +23,6 @@ export const paperTheme: MD3Theme = {
     outlineVariant: palette.divider,
     error: palette.alert,
     backdrop: palette.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: palette.card },
+    elevation: { ...DefaultTheme.colors.elevation, level3: palette.card },
   },
 };
