@@ -3,6 +3,7 @@ import { fold, searchForm } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const SESSION_IDLE_DAYS = 60;
+export const MIN_PASSWORD_LENGTH = 8;
 /** Requests that I have sent count too. */
 export const MAX_FRIENDS = 2000;
 
@@ -32,7 +33,7 @@ export const emailRule = textRule({
 
 export const passwordRule = textRule({
   name: 'A password',
-  min: 8,
+  min: MIN_PASSWORD_LENGTH,
   max: 200,
   // Keyboards differ in how they compose accents; nothing else about a password may change.
   tidy: (typed) => typed.normalize('NFKC'),
