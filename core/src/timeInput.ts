@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { fromWallSpan, inZone, toWallSpan, type WallSpan } from './time';
+import { fromWallSpan, inZone, spanProblem, toWallSpan, type WallSpan } from './time';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const MINUTES_A_DAY = 24 * 60;
@@ -92,4 +92,9 @@ export function skippedClockProblem(wall: WallSpan, timeZone: string): string | 
   const real = toWallSpan(fromWallSpan(wall, timeZone), timeZone);
   const skipped = (['start', 'end'] as const).find((edge) => real[edge] !== wall[edge]);
   return skipped ? `The clocks go forward that night, so there is no ${wall[skipped]}` : null;
+}
+
+/** Why a picked time cannot be used, if it cannot. */
+export function wallSpanProblem(wall: WallSpan, timeZone: string): string | null {
+  return skippedClockProblem(wall, timeZone) ?? spanProblem(fromWallSpan(wall, timeZone));
 }

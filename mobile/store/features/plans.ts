@@ -1,1 +1,203 @@
-export {};
+import { dayText, type Span, type Topic } from '@social-plans/core';
+import type { Person, Plan, PlanSlot, TalliedPlan } from '@social-plans/core/contract';
+import { bySoonest, isSameSpan, type VoteValue } from '@social-plans/core/plans';
+import { viewerZone } from '@/utils/viewerZone';
+import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
+
+export const plansRead = defineRead('GET /plans', { topics: () => ['plan'], pagedBy: 'plans' });
+export const planRead = defineRead('GET /plans/:id', { topics: ({ id }) => [`plan:${id}`] });
+
+export type ProposedSlot = Span & { id: string };
+
+/** What a queued write keeps of its plan. */
+export interface PlanRef {
+  planId: string;
+  title: string;
+}
+
+interface NewPlan extends PlanRef {
+  placeName: string;
+  timeZone: string;
+  organizer: Person;
+  invitees: Person[];
+  slots: ProposedSlot[];
+}
+
+type SlotInput = PlanRef & { slot: ProposedSlot };
+
+export function planRef({ id, title }: Plan): PlanRef {
+  return { planId: id, title };
+}
+
+export function slotInput(plan: Plan, { id, startsAt, endsAt }: ProposedSlot): SlotInput {
+  return { ...planRef(plan), slot: { id, startsAt, endsAt } };
+}
+
+function spanOf({ startsAt, endsAt }: Span): Span {
+  return { startsAt, endsAt };
+}
+
+function stale<Input extends PlanRef>({ planId }: Input): Topic[] {
+  return [`plan:${planId}`];
+}
+
+/** Changes a plan on its page and in the list, unless its vote has closed meanwhile. */
+function patchPlan({ planId }: PlanRef, change: (plan: Plan) => void): Patch[] {
+  const whileOpen = (plan?: Plan): void => void (plan?.state === 'voting' && change(plan));
+  return [
+    patch(planRead, { id: planId }, whileOpen),
+    patch(plansRead, {}, ({ plans }) => whileOpen(plans.find(({ id }) => id === planId))),
+  ];
+}
+
+function replaceSlot(plan: Plan, slotId: string, ...replacement: PlanSlot[]): void {
+  plan.slots = [...plan.slots.filter(({ id }) => id !== slotId), ...replacement].sort(bySoonest);
+}
+
+function unsentPlan({ planId, organizer, invitees, slots, placeName, ...facts }: NewPlan): TalliedPlan {
+  const people = [organizer, ...invitees];
+  const tally = { yes: 0, maybe: 0, no: 0, unanswered: people.length };
+  return {
+    ...facts,
+    id: planId,
+    organizerId: organizer.userId,
+    people,
+    placeName: placeName || null,
+    groupId: null,
+    ideaId: null,
+    state: 'voting',
+    finalSlotId: null,
+    eventId: null,
+    slots: slots.map((slot) => ({ ...slot, votes: [], tally })).sort(bySoonest),
+    inviteeIds: invitees.map(({ userId }) => userId),
+    unansweredIds: people.map(({ userId }) => userId),
+    suggestedSlotId: null,
+  };
+}
+
+export const proposePlan = defineWrite('POST /plans', {
+  name: 'proposePlan',
+  request: ({ planId, title, placeName, timeZone, invitees, slots }: NewPlan) => ({
+    body: { id: planId, title, placeName, timeZone, slots, inviteeIds: invitees.map(({ userId }) => userId) },
+  }),
+  describe: ({ title }) => `Your plan ${title}`,
+  typed: ({ title, placeName }) => `${title}\n${placeName}`.trim(),
+  apply(input, { answer = unsentPlan(input) }) {
+    return [
+      seed(planRead, { id: answer.id }, answer),
+      patch(plansRead, {}, ({ plans }) => {
+        if (!plans.some(({ id }) => id === answer.id)) plans.unshift(answer);
+      }),
+    ];
+  },
+  stale,
+  creates: ({ planId, slots }) => [planId, ...slots.map(({ id }) => id)],
+});
+
+export const rewordPlan = defineWrite('PATCH /plans/:id', {
+  name: 'rewordPlan',
+  request: ({ planId, title, placeName }: PlanRef & { placeName: string }) => ({
+    params: { id: planId },
+    body: { title, placeName },
+  }),
+  describe: ({ title }) => `Your changes to ${title}`,
+  typed: ({ title, placeName }) => `${title}\n${placeName}`.trim(),
+  apply: (input) =>
+    patchPlan(input, (plan) =>
+      Object.assign(plan, { title: input.title, placeName: input.placeName || null }),
+    ),
+  stale,
+});
+
+export const inviteToPlan = defineWrite('POST /plans/:id/invitees', {
+  name: 'inviteToPlan',
+  request: ({ planId, invitees }: PlanRef & { invitees: Person[] }) => ({
+    params: { id: planId },
+    body: { inviteeIds: invitees.map(({ userId }) => userId) },
+  }),
+  describe: ({ title }) => `Your invitations to ${title}`,
+  apply: (input) =>
+    patchPlan(input, ({ people }) => {
+      const present = new Set(people.map(({ userId }) => userId));
+      people.push(...input.invitees.filter(({ userId }) => !present.has(userId)));
+    }),
+  stale,
+});
+
+export const proposeSlot = defineWrite('POST /plans/:id/slots', {
+  name: 'proposeSlot',
+  request: ({ planId, slot }: SlotInput) => ({ params: { id: planId }, body: slot }),
+  describe: ({ title }) => `Another time for ${title}`,
+  apply: (input) =>
+    patchPlan(input, (plan) => {
+      const { slot } = input;
+      if (!plan.slots.some(({ id }) => id === slot.id)) replaceSlot(plan, slot.id, { ...slot, votes: [] });
+    }),
+  stale,
+  creates: ({ slot }) => [slot.id],
+});
+
+export const moveSlot = defineWrite('PUT /plans/:id/slots/:slotId', {
+  name: 'moveSlot',
+  request: ({ planId, slot }: SlotInput) => ({ params: { id: planId, slotId: slot.id }, body: spanOf(slot) }),
+  describe: ({ title }) => `Moving a time for ${title}`,
+  apply: (input) =>
+    patchPlan(input, (plan) => {
+      const { slot } = input;
+      const before = plan.slots.find(({ id }) => id === slot.id);
+      if (before && !isSameSpan(before, slot)) replaceSlot(plan, slot.id, { ...slot, votes: [] });
+    }),
+  stale,
+});
+
+export const withdrawSlot = defineWrite('DELETE /plans/:id/slots/:slotId', {
+  name: 'withdrawSlot',
+  request: ({ planId, slot }: SlotInput) => ({ params: { id: planId, slotId: slot.id } }),
+  describe: ({ title }) => `Removing a time from ${title}`,
+  apply: (input) => patchPlan(input, (plan) => replaceSlot(plan, input.slot.id)),
+  stale,
+});
+
+export const voteOnSlot = defineWrite('PUT /votes', {
+  name: 'voteOnSlot',
+  request: ({ slot, value }: SlotInput & { value: VoteValue }) => ({
+    body: { slotId: slot.id, value, seen: spanOf(slot) },
+  }),
+  describe: ({ title, slot }) => `Your vote on ${dayText(slot.startsAt, viewerZone)} for ${title}`,
+  apply: (input, { meId }) =>
+    patchPlan(input, ({ slots }) => {
+      const votes = slots.find((slot) => slot.id === input.slot.id && isSameSpan(slot, input.slot))?.votes;
+      const mine = votes?.find(({ userId }) => userId === meId);
+      if (mine) mine.value = input.value;
+      else votes?.push({ userId: meId, value: input.value });
+    }),
+  stale,
+});
+
+export const finalizePlan = defineWrite('POST /plans/:id/finalize', {
+  name: 'finalizePlan',
+  request: ({ planId, slot }: SlotInput) => ({
+    params: { id: planId },
+    body: { slotId: slot.id, seen: spanOf(slot) },
+  }),
+  describe: ({ title }) => `Finalizing ${title}`,
+  // Only the server can make the event, so the plan stays open until it has answered.
+  apply: (input, { answer }) =>
+    answer
+      ? patchPlan(input, (plan) =>
+          Object.assign(plan, { state: 'finalized', finalSlotId: input.slot.id, eventId: answer.id }),
+        )
+      : [],
+  stale: (input) => [...stale(input), 'event'],
+});
+
+export const callOffPlan = defineWrite('POST /plans/:id/cancel', {
+  name: 'callOffPlan',
+  request: ({ planId }: PlanRef) => ({ params: { id: planId } }),
+  describe: ({ title }) => `Cancelling ${title}`,
+  apply: (input) => [
+    patch(plansRead, {}, (list) => void (list.plans = list.plans.filter(({ id }) => id !== input.planId))),
+    ...patchPlan(input, (plan) => (plan.state = 'cancelled')),
+  ],
+  stale,
+});

@@ -1,0 +1,42 @@
+import { momentText, plural } from '@social-plans/core';
+import type { Plan } from '@social-plans/core/contract';
+import { suggestedSlot } from '@social-plans/core/plans';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FaceStack } from '@/components/ui/FaceStack';
+import { Txt } from '@/components/ui/Txt';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { viewerZone } from '@/utils/viewerZone';
+import { needsVoteOf, organizerPill } from './planWording';
+
+export function PlanCard({ plan }: { plan: Plan }): ReactNode {
+  const me = useMe();
+  const now = useNow();
+  const pill = organizerPill(plan, me.id, now);
+  const needsMe = needsVoteOf(me.id, plan, now);
+  const best = suggestedSlot(plan.slots, now);
+  const action = needsMe ? 'Vote' : plan.organizerId === me.id ? 'Pick the time' : 'See votes';
+  return (
+    <Card
+      author={needsMe ? { ...pill, caption: 'Needs your vote' } : pill}
+      corner={<FaceStack people={plan.people.slice(1)} />}
+    >
+      <Txt variant="title" numberOfLines={3}>
+        {plan.title}
+      </Txt>
+      <Txt tone="mutedOnPage">
+        {plural(plan.slots.length, 'time')} proposed
+        {best && `. Best so far: ${momentText(best.startsAt, viewerZone)}`}
+      </Txt>
+      <Button
+        kind={needsMe ? 'primary' : 'secondary'}
+        label={action}
+        aria-label={`${action}: ${plan.title}`}
+        onPress={() => router.push(`/plan/${plan.id}`)}
+      />
+    </Card>
+  );
+}

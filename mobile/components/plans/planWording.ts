@@ -1,0 +1,34 @@
+import type { Person, Plan, PlanSlot } from '@social-plans/core/contract';
+import { hasEnded, tallyOf, VOTE_VALUES, yetToAnswer, type VoteValue } from '@social-plans/core/plans';
+import type { Author } from '@/components/ui/AuthorPill';
+
+export const VOTE_LABELS: Record<VoteValue, string> = { yes: 'Yes', maybe: 'Maybe', no: 'No' };
+
+/** "2 yes · 1 maybe" */
+export function tallyText(plan: Plan, slot: PlanSlot): string {
+  const tally = tallyOf(slot, plan.people.length);
+  const counts = VOTE_VALUES.filter((value) => tally[value] > 0).map((value) => `${tally[value]} ${value}`);
+  return counts.join(' · ') || 'No votes yet';
+}
+
+export function votersOf({ people }: Plan, { votes }: PlanSlot, value: VoteValue): Person[] {
+  const ids = new Set(votes.filter((vote) => vote.value === value).map(({ userId }) => userId));
+  return people.filter(({ userId }) => ids.has(userId));
+}
+
+export function needsVoteOf(userId: string, plan: Plan, now: number): boolean {
+  return plan.state === 'voting' && yetToAnswer([{ userId }], plan.slots, now).length > 0;
+}
+
+function progressText({ state, people, slots }: Plan, now: number): string {
+  if (state !== 'voting') return state === 'finalized' ? 'Time picked' : 'Cancelled';
+  if (slots.every((slot) => hasEnded(slot, now))) return 'Every time has passed';
+  const answered = people.length - yetToAnswer(people, slots, now).length;
+  if (answered === people.length) return 'Everyone has answered';
+  return `${answered} of ${people.length} ${answered === 1 ? 'has' : 'have'} answered`;
+}
+
+export function organizerPill(plan: Plan, meId: string, now: number): Author {
+  const name = plan.organizerId === meId ? 'You' : undefined;
+  return { person: plan.people[0]!, name, caption: progressText(plan, now) };
+}

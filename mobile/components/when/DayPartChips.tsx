@@ -1,0 +1,23 @@
+import type { WallSpan } from '@social-plans/core';
+import { DAY_PARTS } from '@social-plans/core/timeInput';
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+
+export type Hours = Pick<WallSpan, 'start' | 'end'>;
+
+export function DayPartChips({ value, onChange }: { value: Hours; onChange(hours: Hours): void }): ReactNode {
+  return (
+    <ChipRow role="radiogroup" label="Time of day">
+      {DAY_PARTS.map(({ label, start, end }) => (
+        <Chip
+          key={label}
+          grow
+          label={label}
+          selected={value.start === start && value.end === end}
+          onPress={() => onChange({ start, end })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
