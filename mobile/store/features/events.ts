@@ -1,4 +1,173 @@
-import { defineRead } from '../definitions';
+import { headcountOf, toMillis, type Span, type Topic } from '@social-plans/core';
+import type { Body, EventDetail, EventSummary, Guest, Person } from '@social-plans/core/contract';
+import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
+import { bagRead, bringListRead } from './bring';
+import { listAfterAnswer } from './eventAnswers';
 
 export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
 export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });
+export const myDietsRead = defineRead('GET /me/diets', { topics: () => ['diets'] });
+
+interface AboutEvent {
+  id: string;
+  title: string;
+}
+
+export interface EventFields extends Span {
+  title: string;
+  placeName: string | null;
+  description: string | null;
+}
+
+const eventTopics = (id: string): Topic[] => [`event:${id}`, `bring:${id}`];
+const bySoonestStart = (a: Span, b: Span): number => toMillis(a.startsAt) - toMillis(b.startsAt);
+const typedText = ({ title, placeName, description }: Partial<EventFields>): string =>
+  [title, placeName, description].filter(Boolean).join('\n');
+
+function invitedGuest({ userId, displayName, photoUrl }: Person): Guest {
+  return { userId, displayName, photoUrl, rsvp: null, extraGuests: 0, hasAccount: true };
+}
+
+function patchSummary(id: string, change: (summary: EventSummary) => void): Patch {
+  return patch(eventsRead, {}, ({ events }) => events.filter((each) => each.id === id).forEach(change));
+}
+
+/** Shows an event that the server does not have yet: its page, its empty list and its card on Home. */
+export function seedEvent(event: EventDetail): Patch[] {
+  const { id, headcount, guests } = event;
+  const faces = guests.filter(({ rsvp }) => rsvp === 'going');
+  const emptyList = { version: 0, headcount, locked: false, items: [], dietNeeds: [], dropOuts: [] };
+  return [
+    seed(eventRead, { id }, event),
+    seed(bringListRead, { id }, emptyList),
+    patch(eventsRead, {}, ({ events }, { when }) => {
+      if (when === 'past' || events.some((each) => each.id === id)) return;
+      events.push({ ...event, faces, bring: { total: 0, covered: 0, mine: [] } });
+      events.sort(bySoonestStart);
+    }),
+  ];
+}
+
+type NewEvent = EventFields & { id: string; timeZone: string; host: Person; invited: Person[] };
+
+export const hostNewEvent = defineWrite('POST /events', {
+  name: 'event.create',
+  request: ({ host: _host, invited, ...fields }: NewEvent) => ({
+    body: { ...fields, guestIds: invited.map(({ userId }) => userId) },
+  }),
+  describe: ({ title }) => `Your event ${title}`,
+  typed: (fields) => typedText(fields),
+  apply: ({ invited, ...fields }, { meId, answer }) =>
+    seedEvent(
+      answer ?? {
+        ...fields,
+        hostId: meId,
+        canManage: true,
+        planId: null,
+        groupId: null,
+        lat: null,
+        lng: null,
+        state: 'upcoming',
+        myRsvp: 'going',
+        headcount: 1,
+        guests: [{ ...invitedGuest(fields.host), rsvp: 'going' }, ...invited.map(invitedGuest)],
+      },
+    ),
+  stale: ({ id }) => eventTopics(id),
+  creates: ({ id }) => [id],
+});
+
+export const changeEvent = defineWrite('PATCH /events/:id', {
+  name: 'event.edit',
+  request: ({ id, changes }: AboutEvent & { changes: Partial<EventFields> }) => ({
+    params: { id },
+    body: changes,
+  }),
+  describe: ({ title }) => `Your changes to ${title}`,
+  typed: ({ changes }) => typedText(changes),
+  apply: ({ id, changes }) => [
+    patch(eventRead, { id }, (event) => Object.assign(event, changes)),
+    patchSummary(id, (summary) => Object.assign(summary, changes)),
+    patch(eventsRead, {}, ({ events }, { when }) => when !== 'past' && events.sort(bySoonestStart)),
+    patch(bagRead, {}, ({ events }) => Object.assign(events.find((each) => each.id === id) ?? {}, changes)),
+  ],
+  stale: ({ id }) => eventTopics(id),
+});
+
+export const callOffEvent = defineWrite('POST /events/:id/cancel', {
+  name: 'event.cancel',
+  request: ({ id }: AboutEvent) => ({ params: { id } }),
+  describe: ({ title }) => `Cancelling ${title}`,
+  apply: ({ id }) => [
+    patch(eventRead, { id }, (event) => (event.state = 'cancelled')),
+    patchSummary(id, (summary) => (summary.state = 'cancelled')),
+    patch(bringListRead, { id }, (list) => (list.locked = true)),
+    patch(bagRead, {}, (bag) => (bag.events = bag.events.filter((each) => each.id !== id))),
+  ],
+  stale: ({ id }) => eventTopics(id),
+});
+
+export const inviteToEvent = defineWrite('POST /events/:id/guests', {
+  name: 'event.invite',
+  request: ({ id, invited }: AboutEvent & { invited: Person[] }) => ({
+    params: { id },
+    body: { guestIds: invited.map(({ userId }) => userId) },
+  }),
+  describe: ({ title }) => `Your invitations to ${title}`,
+  apply: ({ id, invited }) => [
+    patch(eventRead, { id }, ({ guests }) => {
+      const present = new Set(guests.map(({ userId }) => userId));
+      guests.push(...invited.filter(({ userId }) => !present.has(userId)).map(invitedGuest));
+    }),
+  ],
+  stale: ({ id }) => eventTopics(id),
+});
+
+export const removeFromEvent = defineWrite('DELETE /events/:id/guests/:userId', {
+  name: 'event.remove',
+  request: ({ id, userId }: AboutEvent & { userId: string; name: string }) => ({ params: { id, userId } }),
+  describe: ({ title, name }) => `Removing ${name} from ${title}`,
+  // They keep their access until the server agrees, so until then they stay on the list.
+  apply: ({ id, userId }, { answer }) =>
+    answer
+      ? [
+          patch(
+            eventRead,
+            { id },
+            (event) => (event.guests = event.guests.filter((g) => g.userId !== userId)),
+          ),
+        ]
+      : [],
+  stale: ({ id }) => eventTopics(id),
+});
+
+export type RsvpChange = Body<'POST /events/:id/rsvp'>;
+
+/** `headcount` is the one that results, since the list and Home don't hold the guests to count it from. */
+export const answerEvent = defineWrite('POST /events/:id/rsvp', {
+  name: 'event.answer',
+  request: ({ id, change }: AboutEvent & { change: RsvpChange; headcount: number }) => ({
+    params: { id },
+    body: change,
+  }),
+  describe: ({ title, change }) => `${change.userId ? "A guest's" : 'Your'} answer to ${title}`,
+  apply({ id, headcount, change: { value, userId: actedFor, ...extras } }, { meId }) {
+    const userId = actedFor ?? meId;
+    const isMine = userId === meId;
+    return [
+      patch(eventRead, { id }, (event) => {
+        Object.assign(event.guests.find((guest) => guest.userId === userId) ?? {}, extras, { rsvp: value });
+        event.headcount = headcountOf(event.guests);
+        if (isMine) event.myRsvp = value;
+      }),
+      patchSummary(id, (summary) => {
+        summary.headcount = headcount;
+        if (value !== 'going') summary.faces = summary.faces.filter((face) => face.userId !== userId);
+        if (isMine) summary.myRsvp = value;
+        if (isMine && value === 'declined') summary.bring.mine = [];
+      }),
+      ...listAfterAnswer({ eventId: id, userId, value, headcount, isMine }),
+    ];
+  },
+  stale: (input) => [...eventTopics(input.id), ...(input.change.diets ? ['diets'] : [])],
+});

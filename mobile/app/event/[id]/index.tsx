@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EventView } from '@/components/events/EventView';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useRead } from '@/hooks/useRead';
+import { eventRead } from '@/store/features/events';
+
+export default function EventPage(): ReactNode {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const read = useRead(eventRead, { id });
+  return (
+    <Page>
+      <Loaded read={read}>{(event) => <EventView stored={event} tab={tab} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,91 @@
+import { answerIsFixed, inWords, MAX_EXTRA_GUESTS, type RsvpValue } from '@social-plans/core';
+import { thingsToPack } from '@social-plans/core/bring/bag';
+import { amountText } from '@social-plans/core/bring/wording';
+import type { EventDetail, Guest } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Stepper } from '@/components/ui/Stepper';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { useRead } from '@/hooks/useRead';
+import { bringListRead } from '@/store/features/bring';
+import { AnswerChips } from './AnswerChips';
+import { DietNeeds } from './DietNeeds';
+import { useAnswer } from './useAnswer';
+
+/** A guest's answer and what goes with it. Every tap is saved. */
+export function AnswerForm({ event, guest }: { event: EventDetail; guest: Guest }): ReactNode {
+  const isMe = useMe().id === guest.userId;
+  const answer = useAnswer(event, guest);
+  const fixed = answerIsFixed(guest.rsvp, event.startsAt, useNow());
+  const list = useRead(bringListRead, { id: event.id }).data;
+  const [declining, setDeclining] = useState(false);
+  const { rsvp } = guest;
+  const claimed =
+    list &&
+    thingsToPack(
+      list.items.filter((item) => !item.everyonesOwn),
+      guest.userId,
+    );
+
+  function choose(value: RsvpValue): void {
+    const asksFirst = value === 'declined' && rsvp !== null && claimed?.length !== 0;
+    setDeclining(asksFirst);
+    if (!asksFirst) answer({ value });
+  }
+
+  function decline(): void {
+    setDeclining(false);
+    answer({ value: 'declined' });
+  }
+
+  return (
+    <View style={styles.form}>
+      <AnswerChips
+        label={isMe ? 'Your answer' : `${guest.displayName}'s answer`}
+        chosen={rsvp}
+        fixed={fixed}
+        onChoose={choose}
+      />
+      {fixed && (
+        <Txt variant="meta" tone="muted">
+          {"Answers can't change once the event has started."}
+        </Txt>
+      )}
+      {declining && (
+        <Panel dark role="alert">
+          <Txt variant="row" tone="card">
+            {isMe ? "You'll" : `${guest.displayName} will`} give up{' '}
+            {claimed ? inWords(claimed.map(amountText), 10) : 'anything claimed'}
+          </Txt>
+          <Txt tone="mutedOnInk">
+            {"That goes back on the list for others to claim, and going again won't take it back."}
+          </Txt>
+          <Inline wraps>
+            <Button small kind="light" label="Decline anyway" onPress={decline} />
+            <Button small kind="dim" label="Keep answer" onPress={() => setDeclining(false)} />
+          </Inline>
+        </Panel>
+      )}
+      {(rsvp === 'going' || rsvp === 'maybe') && (
+        <>
+          <Stepper
+            label="Extra guests"
+            value={guest.extraGuests}
+            min={0}
+            max={MAX_EXTRA_GUESTS}
+            onChange={(extraGuests) => answer({ value: rsvp, extraGuests })}
+          />
+          <DietNeeds guest={guest} isMe={isMe} onChange={(needs) => answer({ value: rsvp, ...needs })} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.gap } });

@@ -1,0 +1,21 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { usePending } from '@/hooks/usePending';
+import { callOffEvent } from '@/store/features/events';
+
+/** Says that an event is over or cancelled, and shows nothing otherwise. */
+export function ClosedNote({ event }: { event: EventDetail }): ReactNode {
+  const unconfirmed = usePending(callOffEvent, ({ id }) => id === event.id);
+  if (event.state === 'upcoming') return null;
+  const cancelled = event.state === 'cancelled';
+  return (
+    <Panel dark={cancelled}>
+      <Txt variant="row" tone={cancelled ? 'card' : 'ink'}>
+        {cancelled ? 'This event is cancelled' : 'This event is over'}
+      </Txt>
+      {unconfirmed && <Txt tone="mutedOnInk">Not confirmed yet, so your guests have not been told.</Txt>}
+    </Panel>
+  );
+}

@@ -1,0 +1,39 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { DetailBody } from '@/components/ui/DetailBody';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { EVENT_TABS } from './eventTabs';
+import { hostPill, presentState } from './eventWords';
+
+export function EventView({ stored, tab }: { stored: EventDetail; tab: string | undefined }): ReactNode {
+  const me = useMe();
+  const state = presentState(stored, useNow());
+  const event = state === stored.state ? stored : { ...stored, state };
+  const shown = EVENT_TABS.find(({ key }) => key === tab) ?? EVENT_TABS[0];
+  return (
+    <>
+      <DetailHeader author={hostPill(event, me.id)} title={event.title} back={me.kind !== 'guest'}>
+        <ChipRow scrolls role="tablist">
+          {EVENT_TABS.map(({ key, label }) => (
+            <Chip
+              key={key}
+              light
+              role="tab"
+              label={label}
+              selected={key === shown.key}
+              onPress={() => router.setParams({ tab: key })}
+            />
+          ))}
+        </ChipRow>
+      </DetailHeader>
+      <DetailBody>
+        <shown.Content key={event.id} event={event} />
+      </DetailBody>
+    </>
+  );
+}

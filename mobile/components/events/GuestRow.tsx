@@ -1,0 +1,44 @@
+import type { EventDetail, Guest } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { useMe } from '@/hooks/useMe';
+import { usePending } from '@/hooks/usePending';
+import { removeFromEvent } from '@/store/features/events';
+import { dietsText } from './eventWords';
+
+interface Props {
+  event: EventDetail;
+  guest: Guest;
+  onOpen(userId: string): void;
+}
+
+export function GuestRow({ event, guest, onOpen }: Props): ReactNode {
+  const { userId, displayName, rsvp, extraGuests } = guest;
+  const isMe = useMe().id === userId;
+  const removing = usePending(removeFromEvent, (input) => input.id === event.id && input.userId === userId);
+  const expected = rsvp === 'going' || rsvp === 'maybe';
+  const facts = [
+    userId === event.hostId && 'Host',
+    expected && extraGuests > 0 && `With ${extraGuests} more`,
+    expected && dietsText(guest.diets),
+    event.canManage && !guest.hasAccount && 'No account',
+  ];
+  return (
+    <ListRow
+      leading={<Avatar person={guest} size={36} />}
+      title={isMe ? `${displayName} (you)` : displayName}
+      caption={removing ? 'Removal not confirmed yet' : facts.filter(Boolean).join(' · ')}
+    >
+      {event.canManage && !isMe && !removing && (
+        <IconDisc
+          icon="ellipsis-horizontal"
+          ground="none"
+          label={`Manage ${displayName}`}
+          onPress={() => onOpen(userId)}
+        />
+      )}
+    </ListRow>
+  );
+}

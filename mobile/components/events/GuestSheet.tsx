@@ -1,0 +1,47 @@
+import type { EventDetail, Guest } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { useClient } from '@/hooks/useClient';
+import { removeFromEvent } from '@/store/features/events';
+import { AnswerForm } from './AnswerForm';
+import { ANSWER_LABELS } from './eventWords';
+
+interface Props {
+  event: EventDetail;
+  guest: Guest;
+  onClose(): void;
+}
+
+/** What the host can do about one guest. */
+export function GuestSheet({ event, guest, onClose }: Props): ReactNode {
+  const { submit } = useClient();
+  const [removing, setRemoving] = useState(false);
+  const { userId, displayName: name } = guest;
+  const actsForThem = !guest.hasAccount && event.state === 'upcoming';
+
+  if (removing) {
+    const link = guest.cameByLink ? " They came by the event's link, so that link stops working too." : '';
+    return (
+      <ConfirmSheet
+        title={`Remove ${name}?`}
+        caption={`They can no longer open this event, and what they claimed goes back on the list.${link}`}
+        confirmLabel="Remove"
+        onConfirm={() => void submit(removeFromEvent, { id: event.id, title: event.title, userId, name })}
+        onClose={onClose}
+      />
+    );
+  }
+  const answer = guest.rsvp ? ANSWER_LABELS[guest.rsvp] : 'Yet to answer';
+  return (
+    <Sheet
+      title={name}
+      caption={actsForThem ? 'They have no account, so you can answer for them.' : answer}
+      onClose={onClose}
+      footer={<Button grow kind="danger" label="Remove from event" onPress={() => setRemoving(true)} />}
+    >
+      {actsForThem && <AnswerForm event={event} guest={guest} />}
+    </Sheet>
+  );
+}

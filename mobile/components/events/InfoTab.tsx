@@ -1,0 +1,29 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Footer } from '@/components/ui/Footer';
+import { Scroll } from '@/components/ui/Scroll';
+import { Txt } from '@/components/ui/Txt';
+import { ClosedNote } from './ClosedNote';
+import { HostActions } from './HostActions';
+import { NextStep } from './NextStep';
+import { TurnoutBanner } from './TurnoutBanner';
+import { WhenAndWhere } from './WhenAndWhere';
+
+export function InfoTab({ event }: { event: EventDetail }): ReactNode {
+  return (
+    <>
+      <Scroll>
+        <ClosedNote event={event} />
+        <WhenAndWhere event={event} />
+        {event.description ? <Txt selectable>{event.description}</Txt> : null}
+        {event.state !== 'cancelled' && <TurnoutBanner event={event} />}
+        {event.canManage && event.state === 'upcoming' && <HostActions event={event} />}
+      </Scroll>
+      {event.state === 'upcoming' && (
+        <Footer>
+          <NextStep event={event} />
+        </Footer>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import type { ComponentType } from 'react';
+import { InfoTab } from './InfoTab';
+import { RsvpTab } from './RsvpTab';
+
+interface EventTab {
+  /** As in `?tab=`. */
+  key: string;
+  label: string;
+  /** Fills the white card. */
+  Content: ComponentType<{ event: EventDetail }>;
+}
+
+export const EVENT_TABS: [EventTab, ...EventTab[]] = [
+  { key: 'info', label: 'Info', Content: InfoTab },
+  { key: 'rsvp', label: 'RSVP', Content: RsvpTab },
+];

@@ -1,0 +1,29 @@
+import { eventState, momentText, type Diet, type EventState, type RsvpValue } from '@social-plans/core';
+import { DIET_LABELS } from '@social-plans/core/bring/diets';
+import type { EventBasics } from '@social-plans/core/contract';
+import type { Author } from '@/components/ui/AuthorPill';
+import { viewerZone } from '@/utils/viewerZone';
+
+export const ANSWER_LABELS: Record<RsvpValue, string> = {
+  going: 'Going',
+  maybe: 'Maybe',
+  declined: "Can't come",
+};
+
+/** The host's pill on an event's page and card. */
+export function hostPill({ host, startsAt }: EventBasics, meId: string): Author {
+  return {
+    person: host,
+    name: host.userId === meId ? 'You' : undefined,
+    caption: momentText(startsAt, viewerZone),
+  };
+}
+
+export function dietsText(diets: readonly Diet[] = []): string {
+  return diets.map((diet) => DIET_LABELS[diet]).join(', ');
+}
+
+/** The state by this device's clock, since a stored answer may be days old. */
+export function presentState({ state, endsAt }: EventBasics, now: number): EventState {
+  return state === 'upcoming' ? eventState(false, endsAt, now) : state;
+}
