@@ -35,7 +35,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
       return (
         <>
           {this.props.children}
-          {this.props.footerComponent({})}
+          <this.props.footerComponent />
         </>
       );
     }

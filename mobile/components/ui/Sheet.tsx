@@ -1,21 +1,20 @@
 import {
   BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
   type BottomSheetBackdropProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants/theme';
+import { footerSlot } from './footerSlot';
 import { SheetContent, type SheetProps } from './SheetContent';
 import { SheetFooter } from './SheetFooter';
-import { TextInputContext, type InputProps } from './textInput';
+import { SheetInput } from './SheetInput';
+import { TextInputContext } from './textInput';
 
-const SHEET_INPUT = { Input: BottomSheetTextInput as ComponentType<InputProps> };
+const SHEET_INPUT = { Input: SheetInput };
 
 function backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
@@ -26,6 +25,7 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const mounted = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [slot] = useState(footerSlot);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -42,13 +42,13 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
     return () => back.remove();
   }, [onClose]);
 
-  const pinnedFooter = (props: BottomSheetFooterProps): ReactNode => (
-    <BottomSheetFooter {...props}>
+  useEffect(() => {
+    slot.fill(
       <SheetFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
         {footer}
-      </SheetFooter>
-    </BottomSheetFooter>
-  );
+      </SheetFooter>,
+    );
+  }, [slot, footer]);
 
   return (
     <BottomSheetModal
@@ -58,7 +58,7 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
       topInset={top + space.gutter}
       keyboardBlurBehavior="restore"
       backdropComponent={backdrop}
-      footerComponent={pinnedFooter}
+      footerComponent={slot.Pinned}
       backgroundStyle={styles.sheet}
       // The library also reports the end of the slide that follows unmounting, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}

@@ -5,7 +5,7 @@ import { IconDisc } from './IconDisc';
 import { Inline } from './Inline';
 import { Txt } from './Txt';
 
-/** A sheet is open while it is mounted. Keep what is typed in it in a component inside it. */
+/** A sheet is open while it is mounted. */
 export interface SheetProps {
   title: string;
   caption?: string;
