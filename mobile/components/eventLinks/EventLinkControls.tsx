@@ -1,0 +1,102 @@
+import { momentText } from '@social-plans/core';
+import type { EventBasics } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Inline } from '@/components/ui/Inline';
+import { Loaded } from '@/components/ui/Loaded';
+import { toast } from '@/components/ui/toast';
+import { Txt } from '@/components/ui/Txt';
+import { useCall } from '@/hooks/useCall';
+import { useRead } from '@/hooks/useRead';
+import { eventLinkRead } from '@/store/features/eventLinks';
+import { LinkHandout } from './LinkHandout';
+
+const ENDINGS = {
+  reset: {
+    route: 'POST /events/:id/link',
+    title: 'Reset the link?',
+    confirmLabel: 'Reset',
+    done: 'This is the new link',
+  },
+  off: {
+    route: 'DELETE /events/:id/link',
+    title: 'Turn the link off?',
+    confirmLabel: 'Turn off',
+    done: 'The link is off',
+  },
+} as const;
+
+type Ending = (typeof ENDINGS)[keyof typeof ENDINGS];
+
+/** Nothing here is queued: a host must never believe that a link has stopped working while it still does. */
+export function EventLinkControls({ event }: { event: EventBasics }): ReactNode {
+  const params = { id: event.id };
+  const read = useRead(eventLinkRead, params);
+  const { call, busy, failure } = useCall();
+  const [ending, setEnding] = useState<Ending | null>(null);
+
+  async function change(route: Ending['route'], done?: string): Promise<void> {
+    const { ok } = await call(route, { params }, [`link:${event.id}`]);
+    if (ok && done) toast(done);
+  }
+
+  return (
+    <>
+      <Loaded read={read}>
+        {({ link }) =>
+          link ? (
+            <>
+              <LinkHandout
+                url={link.url}
+                intro={`${event.title}, ${momentText(event.startsAt, event.timeZone)}. Are you coming?`}
+              />
+              <Inline>
+                <Button
+                  small
+                  grow
+                  kind="plain"
+                  label="Reset link"
+                  disabled={busy}
+                  onPress={() => setEnding(ENDINGS.reset)}
+                />
+                <Button
+                  small
+                  grow
+                  kind="plain"
+                  label="Turn link off"
+                  disabled={busy}
+                  onPress={() => setEnding(ENDINGS.off)}
+                />
+              </Inline>
+            </>
+          ) : (
+            <>
+              <Txt tone="muted">
+                Until they join, visitors see the title, the time and your name, but not the place or the
+                guests.
+              </Txt>
+              <Button
+                icon="link-outline"
+                label="Turn on the link"
+                busy={busy}
+                onPress={() => change('POST /events/:id/link')}
+              />
+            </>
+          )
+        }
+      </Loaded>
+      <ErrorText>{failure?.message}</ErrorText>
+      {ending && (
+        <ConfirmSheet
+          title={ending.title}
+          caption="The link and QR code that you have shared stop working. Everyone who has joined stays."
+          confirmLabel={ending.confirmLabel}
+          onConfirm={() => change(ending.route, ending.done)}
+          onClose={() => setEnding(null)}
+        />
+      )}
+    </>
+  );
+}

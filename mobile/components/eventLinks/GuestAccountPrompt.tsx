@@ -1,0 +1,54 @@
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+
+/** For a guest who came by link. Members see nothing. */
+export function GuestAccountPrompt(): ReactNode {
+  const me = useMe();
+  const client = useClient();
+  const path = usePathname();
+  const { tab } = useGlobalSearchParams<{ tab?: string }>();
+  const [leaving, setLeaving] = useState(false);
+  if (me.kind !== 'guest') return null;
+
+  const atEvent = path !== '/guest';
+  const next = atEvent ? (tab ? `${path}?tab=${tab}` : path) : '/';
+
+  return (
+    <Panel>
+      <Txt variant="row">You&apos;re here as {me.displayName}</Txt>
+      <Txt tone="muted">
+        Only this browser remembers you. With an account, your answers and what you bring come with you.
+      </Txt>
+      <Button
+        small
+        label="Make an account"
+        onPress={() => router.push({ pathname: '/sign-in', params: { create: '1', next } })}
+      />
+      <Inline>
+        {atEvent ? (
+          <Button small grow kind="light" label="My events" onPress={() => router.navigate('/guest')} />
+        ) : (
+          <Button small grow kind="light" label="Sign in" onPress={() => router.push('/sign-in')} />
+        )}
+        <Button small grow kind="light" label="Sign out" onPress={() => setLeaving(true)} />
+      </Inline>
+      {leaving && (
+        <ConfirmSheet
+          title="Sign out of this browser?"
+          caption={`Your answers and claims stay, but to come back as ${me.displayName} you will need a personal link from the host. Changes that have not synced are lost.`}
+          confirmLabel="Sign out"
+          cancelLabel="Stay"
+          onConfirm={() => client.signOut()}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Panel>
+  );
+}

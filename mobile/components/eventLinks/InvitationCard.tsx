@@ -1,0 +1,49 @@
+import { otherZoneText, spanText } from '@social-plans/core';
+import type { Invitation } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { viewerZone } from '@/utils/viewerZone';
+
+function factsOf(invitation: Invitation): [IconName, string][] {
+  const { state, stillNeeded, startsAt, timeZone } = invitation;
+  const facts: [IconName, string][] = [['calendar-outline', spanText(invitation, viewerZone)]];
+  const localTime = otherZoneText(startsAt, timeZone, viewerZone);
+  if (localTime) facts.push(['globe-outline', localTime]);
+  if (state === 'cancelled') facts.push(['close-circle-outline', 'This event was cancelled']);
+  else if (state === 'past') facts.push(['time-outline', 'This event has ended']);
+  else if (stillNeeded > 0)
+    facts.push(['basket-outline', `${stillNeeded} ${stillNeeded === 1 ? 'thing' : 'things'} still needed`]);
+  return facts;
+}
+
+export function InvitationCard({
+  invitation,
+  children,
+}: {
+  invitation: Invitation;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card author={{ person: { displayName: invitation.hostName }, caption: 'Invited you' }}>
+      <Txt variant="heading">{invitation.title}</Txt>
+      <Panel>
+        {factsOf(invitation).map(([icon, text]) => (
+          <Inline key={icon}>
+            <Icon name={icon} />
+            <Txt variant="row" style={styles.fact}>
+              {text}
+            </Txt>
+          </Inline>
+        ))}
+      </Panel>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flex: 1 } });

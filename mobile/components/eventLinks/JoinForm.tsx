@@ -1,0 +1,68 @@
+import { displayNameRule, type RsvpValue } from '@social-plans/core';
+import type { EventInvitation } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { Inline } from '@/components/ui/Inline';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { useOptionalMe } from '@/hooks/useMe';
+import { SignInFirst } from './SignInFirst';
+import { useAdmission } from './useAdmission';
+
+export function JoinForm({ code, invitation }: { code: string; invitation: EventInvitation }): ReactNode {
+  const { joinsAs } = invitation;
+  const client = useClient();
+  const me = useOptionalMe();
+  const enter = useAdmission();
+  const form = useForm({ displayName: displayNameRule });
+  // It stays set until the event has opened, since a second tap would make a second guest.
+  const [sending, setSending] = useState<RsvpValue | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  async function join(rsvp: RsvpValue): Promise<void> {
+    const name = joinsAs === null ? form.check() : {};
+    if (!name || sending) return;
+    setSending(rsvp);
+    setProblem(null);
+    const outcome = await client.call('POST /auth/guest', { body: { code, rsvp, ...name } }, ['bring']);
+    if (outcome.ok) return enter(outcome.value, rsvp === 'declined' ? 'rsvp' : 'bring');
+    setSending(null);
+    if (joinsAs !== null || !form.refuse(outcome.failure)) setProblem(outcome.failure.message);
+  }
+
+  function answer(rsvp: RsvpValue): { busy: boolean; disabled: boolean; onPress(): void } {
+    return { busy: sending === rsvp, disabled: sending !== null, onPress: () => void join(rsvp) };
+  }
+
+  return (
+    <>
+      {joinsAs === null ? (
+        <Field
+          bare
+          label="Your name"
+          autoCapitalize="words"
+          autoComplete="name"
+          {...form.field('displayName')}
+        />
+      ) : (
+        <Txt tone="muted">Answering as {joinsAs}</Txt>
+      )}
+      {me && joinsAs === null && (
+        <Txt role="note" variant="meta" tone="muted">
+          This browser opens another event as {me.displayName}, by a personal link. Joining here ends that. To
+          keep both events, make an account first.
+        </Txt>
+      )}
+      <ErrorText>{problem}</ErrorText>
+      <Button label="I'm going" {...answer('going')} />
+      <Inline>
+        <Button small grow kind="secondary" label="Maybe" {...answer('maybe')} />
+        <Button small grow kind="secondary" label="Can't come" {...answer('declined')} />
+      </Inline>
+      <SignInFirst />
+    </>
+  );
+}

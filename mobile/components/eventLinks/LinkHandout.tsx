@@ -1,0 +1,51 @@
+import { isLoopbackUrl } from '@social-plans/core';
+import type { ReactNode } from 'react';
+import { Share, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { copyText } from '@/utils/copyText';
+import { LinkQrCode } from './LinkQrCode';
+
+/** A link to scan, copy or share. `intro` goes before it in a shared message. */
+export function LinkHandout({ url, intro }: { url: string; intro: string }): ReactNode {
+  function share(): void {
+    const message = `${intro} ${url}`;
+    // Many desktop browsers have no share dialog.
+    Share.share({ message }).catch((error: Error) => {
+      if (error.name !== 'AbortError') void copyText(message, 'Copied. Paste it into a message.');
+    });
+  }
+
+  return (
+    <>
+      <LinkQrCode url={url} />
+      <Panel>
+        <Txt selectable variant="meta" style={styles.url}>
+          {url}
+        </Txt>
+      </Panel>
+      {isLoopbackUrl(url) && (
+        <Inline role="note" style={styles.notice}>
+          <Icon name="warning-outline" size={18} tone="muted" />
+          <Txt variant="meta" tone="muted" style={styles.words}>
+            This link opens only on the computer that runs the server. To let others in, set PUBLIC_URL on the
+            server to an address that they can reach.
+          </Txt>
+        </Inline>
+      )}
+      <Inline>
+        <Button grow icon="copy-outline" label="Copy link" onPress={() => copyText(url, 'Link copied')} />
+        <Button grow kind="secondary" icon="share-outline" label="Share" onPress={share} />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  url: { textAlign: 'center' },
+  notice: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { Scroll } from '@/components/ui/Scroll';
+import { useOptionalMe } from '@/hooks/useMe';
+import type { ReadResult } from '@/hooks/useRead';
+import { isPassing } from '@/services/http';
+
+interface Props<Data> {
+  read: ReadResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** What a link opens: its invitation, or why it no longer works. */
+export function LinkPage<Data>({ read, children }: Props<Data>): ReactNode {
+  const me = useOptionalMe();
+  const { failure } = read;
+  return (
+    <Page>
+      <Scroll contentContainerStyle={styles.content}>
+        {failure && !isPassing(failure) ? (
+          <EmptyState icon="unlink-outline" text={failure.message}>
+            {me && <Button small label="Go to my events" onPress={() => router.replace('/')} />}
+          </EmptyState>
+        ) : (
+          <Loaded read={read}>{children}</Loaded>
+        )}
+      </Scroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 72 } });

@@ -1,0 +1,54 @@
+import type { PersonalInvitation } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Txt } from '@/components/ui/Txt';
+import { useCall } from '@/hooks/useCall';
+import { useOptionalMe } from '@/hooks/useMe';
+import { goBack } from '@/utils/navigation';
+import { SignInFirst } from './SignInFirst';
+import { useAdmission } from './useAdmission';
+
+function consequence({ effect, guestName }: PersonalInvitation, myName: string | undefined): string {
+  if (effect === 'none_for_host') return `This link is for ${guestName}. Send it to them: it still works.`;
+  if (effect === 'moves_to_account')
+    return `This link is for ${guestName}. If that is you, their answer and what they bring move to your account, ${myName}.`;
+  if (effect === 'new_session' && myName)
+    return `This link is for ${guestName}. Opening it signs ${myName} out of this browser and of their events. To keep those, make an account first.`;
+  return `This link is for ${guestName}. It works once, so open it in the browser that you will keep using.`;
+}
+
+export function PersonalEntry({
+  code,
+  invitation,
+}: {
+  code: string;
+  invitation: PersonalInvitation;
+}): ReactNode {
+  const me = useOptionalMe();
+  const enter = useAdmission();
+  const { call, busy, failure } = useCall();
+  const { effect, guestName } = invitation;
+
+  async function redeem(): Promise<void> {
+    const outcome = await call('POST /auth/personal-link', { body: { code } }, ['event', 'bring']);
+    if (outcome.ok) await enter(outcome.value, 'bring');
+  }
+
+  return (
+    <>
+      <Txt tone="muted">{consequence(invitation, me?.displayName)}</Txt>
+      <ErrorText>{failure?.message}</ErrorText>
+      {effect === 'none_for_host' ? (
+        <Button kind="secondary" label="Go to my events" onPress={goBack} />
+      ) : (
+        <Button
+          label={effect === 'moves_to_account' ? `Take ${guestName}'s place` : `Continue as ${guestName}`}
+          busy={busy}
+          onPress={redeem}
+        />
+      )}
+      <SignInFirst />
+    </>
+  );
+}
