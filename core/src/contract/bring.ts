@@ -9,7 +9,7 @@ import {
   sectionRule,
   unitRule,
 } from '../bring/limits';
-import { DIETS, MAX_EXTRA_GUESTS, MAX_GUESTS } from '../events';
+import { DIETS, MAX_EXTRA_GUESTS, MAX_GUESTS, RSVP_VALUES } from '../events';
 import { id, isoTime, optionalText, text, type RouteTable } from './common';
 
 const tags = z.array(z.enum(DISH_TAGS));
@@ -98,6 +98,15 @@ const newItem = itemFields.extend({
 });
 export type NewBringItem = z.input<typeof newItem>;
 
+/** The details of an `already_claimed` refusal. */
+export type LostClaim = {
+  label: string;
+  remaining: number;
+  holders: string[];
+  /** Ready to be added as an item of the claimer's own. Its id makes that happen once, however often it is sent. */
+  spare: { id: string; bringerId: string; quantity: number };
+};
+
 const itemIds = z.object({ itemIds: upToItemLimit(id) });
 const skipped = z.array(z.string()).meta({ description: 'What was left as it is, and why, in words' });
 
@@ -165,6 +174,8 @@ export const bringRoutes = {
           startsAt: isoTime,
           endsAt: isoTime,
           timeZone: z.string(),
+          myRsvp: z.enum(RSVP_VALUES).nullable(),
+          /** Empty where I bring nothing, so that a claim made offline has its event to go under. */
           items: z.array(bringItem),
           /** The names of those who asked me for something, by user id. */
           askers: z.record(z.string(), z.string()),

@@ -1,6 +1,5 @@
-import { defineRead } from '../definitions';
-
-export const bringListRead = defineRead('GET /events/:id/bring-items', {
-  topics: ({ id }) => [`bring:${id}`],
-});
-export const bagRead = defineRead('GET /bag', { topics: () => ['bring'] });
+export * from './bringClaims';
+export type * from './bringInputs';
+export * from './bringItems';
+export { newEventPatches, rsvpPatches } from './bringPatches';
+export * from './bringReads';

@@ -13,7 +13,7 @@ export async function bagOf(ctx: ReadContext): Promise<Answer<'GET /bag'>> {
     .where((eb) => eb.and({ userId: me.id, removed: 0, cancelled: 0, id: me.onlyEventId ?? undefined }))
     .where('endsAt', '>', now)
     // Spares loading the lists that hold nothing of mine.
-    .where(({ or, exists, selectFrom }) =>
+    .select(({ or, exists, selectFrom }) =>
       or([
         ...(['bringClaims', 'bringAsks'] as const).map((table) =>
           exists(
@@ -29,14 +29,21 @@ export async function bagOf(ctx: ReadContext): Promise<Answer<'GET /bag'>> {
             .whereRef('eventId', '=', 'guest.eventId')
             .where('everyonesOwn', '=', 1),
         ),
-      ]),
+      ]).as('holdsMine'),
     )
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
-  if (events.length === 0) return { events: [] };
+  const eventIds = events.filter(({ holdsMine }) => holdsMine).map(({ id }) => id);
+  const empty = events.map(({ rsvp, ...event }) => ({
+    ...event,
+    ...isoSpan(event),
+    myRsvp: rsvp,
+    items: [],
+    askers: {},
+  }));
+  if (eventIds.length === 0) return { events: empty };
 
-  const eventIds = events.map(({ id }) => id);
   const lists = await loadLists(ctx, eventIds);
   const ticks = await db
     .selectFrom('bringTicks')
@@ -55,20 +62,16 @@ export async function bagOf(ctx: ReadContext): Promise<Answer<'GET /bag'>> {
     .execute();
 
   return {
-    events: events
-      .map((event) => ({
-        ...event,
-        ...isoSpan(event),
-        items: lists
-          .get(event.id)!
-          .items.filter((item) => isInBag(item, me.id, event.rsvp))
-          .map((item) => ({ ...item, packed: packed.has(item.id) })),
-        askers: Object.fromEntries(
-          askers
-            .filter(({ eventId }) => eventId === event.id)
-            .map(({ askerId, displayName }) => [askerId, displayName]),
-        ),
-      }))
-      .filter(({ items }) => items.length > 0),
+    events: empty.map((event) => ({
+      ...event,
+      items: (lists.get(event.id)?.items ?? [])
+        .filter((item) => isInBag(item, me.id, event.myRsvp))
+        .map((item) => ({ ...item, packed: packed.has(item.id) })),
+      askers: Object.fromEntries(
+        askers
+          .filter(({ eventId }) => eventId === event.id)
+          .map(({ askerId, displayName }) => [askerId, displayName]),
+      ),
+    })),
   };
 }

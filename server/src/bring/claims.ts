@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { labelKey, takesPart } from '@social-plans/core/bring/permissions';
 import { countText, midSentence } from '@social-plans/core/bring/wording';
-import type { BringItem, ParsedBody } from '@social-plans/core/contract';
+import type { BringItem, LostClaim, ParsedBody } from '@social-plans/core/contract';
 import { precompiled } from '../db/precompiled';
 import { guestActedFor, requireUpcoming } from '../events/access';
 import { guestsOf } from '../events/guests';
@@ -47,7 +48,12 @@ export function declinedClaim(isMe: boolean): Refusal {
   );
 }
 
-async function alreadyClaimed(ctx: WriteContext, item: BringItem, userId: string): Promise<Refusal> {
+async function alreadyClaimed(
+  ctx: WriteContext,
+  item: BringItem,
+  userId: string,
+  more: number,
+): Promise<Refusal> {
   const names = new Map(
     (await guestsOf(ctx, item.eventId)).map((guest) => [guest.userId, guest.displayName]),
   );
@@ -56,7 +62,9 @@ async function alreadyClaimed(ctx: WriteContext, item: BringItem, userId: string
     .map((claim) => names.get(claim.userId)!);
   const message =
     holders.length > 0 ? 'Already claimed' : `The list needs only ${countText(item.quantity, item.unit)}`;
-  return conflict('already_claimed', message, { label: item.label, remaining: item.remaining, holders });
+  const spare = { id: randomUUID(), bringerId: userId, quantity: more };
+  const details: LostClaim = { label: item.label, remaining: item.remaining, holders, spare };
+  return conflict('already_claimed', message, details);
 }
 
 /** The rules for every claim that is not being lowered. */
@@ -107,7 +115,7 @@ export async function setClaim(
   if (more >= 0 && quantity > 0) requireClaimable(state, change.label);
   if (more > 0) {
     const before = itemAsSeen(state);
-    if (more > before.remaining) throw await alreadyClaimed(ctx, before, userId);
+    if (more > before.remaining) throw await alreadyClaimed(ctx, before, userId, more);
     await answerYes(ctx, access, state, userId);
   }
 

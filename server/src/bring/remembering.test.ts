@@ -24,7 +24,7 @@ test("my bag holds my claims, my open asks and, once I am going, everyone's-own 
     ask,
     claim,
   } = await potluck(world, LIST);
-  expect(await jo.get('/bag')).toEqual({ events: [] });
+  expect((await jo.get('/bag')).events).toMatchObject([{ id: event.id, items: [] }]);
   await ask(maya, stove, sam);
   expect((await sam.get('/bag')).events).toMatchObject([
     { id: event.id, items: [{ id: stove.id }], askers: { [maya.id]: 'Maya' } },

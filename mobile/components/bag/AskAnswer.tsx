@@ -1,0 +1,33 @@
+import type { BringItem } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Inline';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+import { claimedByGuest, claimItem, dropAsk } from '@/store/features/bring';
+
+/** Yes and No for an item that I was asked to bring, and nothing for any other. */
+export function AskAnswer({ item }: { item: BringItem }): ReactNode {
+  const { submit } = useClient();
+  const { id: userId } = useMe();
+  const ask = item.asks.find((each) => each.userId === userId);
+  if (!ask) return null;
+  const quantity = claimedByGuest(item, userId) + ask.quantity;
+  return (
+    <Inline>
+      <Button
+        small
+        label="Yes"
+        aria-label={`Yes, I'll bring ${item.label}`}
+        onPress={() => void submit(claimItem, { item, quantity })}
+      />
+      <Button
+        small
+        kind="secondary"
+        label="No"
+        aria-label={`No, I can't bring ${item.label}`}
+        onPress={() => void submit(dropAsk, { item, userId })}
+      />
+    </Inline>
+  );
+}
