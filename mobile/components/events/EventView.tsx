@@ -1,6 +1,7 @@
 import type { EventDetail } from '@social-plans/core/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ShareEventDisc } from '@/components/eventLinks/ShareEventDisc';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DetailBody } from '@/components/ui/DetailBody';
@@ -17,7 +18,12 @@ export function EventView({ stored, tab }: { stored: EventDetail; tab: string | 
   const shown = EVENT_TABS.find(({ key }) => key === tab) ?? EVENT_TABS[0];
   return (
     <>
-      <DetailHeader author={hostPill(event, me.id)} title={event.title} back={me.kind !== 'guest'}>
+      <DetailHeader
+        author={hostPill(event, me.id)}
+        title={event.title}
+        back={me.kind !== 'guest'}
+        action={<ShareEventDisc event={event} />}
+      >
         <ChipRow scrolls role="tablist">
           {EVENT_TABS.map(({ key, label }) => (
             <Chip

@@ -1,5 +1,6 @@
 import type { EventDetail, Guest } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
+import { PersonalLinkButton } from '@/components/eventLinks/PersonalLinkButton';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
@@ -42,6 +43,7 @@ export function GuestSheet({ event, guest, onClose }: Props): ReactNode {
       footer={<Button grow kind="danger" label="Remove from event" onPress={() => setRemoving(true)} />}
     >
       {actsForThem && <AnswerForm event={event} guest={guest} />}
+      <PersonalLinkButton event={event} guest={guest} />
     </Sheet>
   );
 }

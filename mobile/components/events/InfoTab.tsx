@@ -1,5 +1,6 @@
 import type { EventDetail } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
+import { GuestAccountPrompt } from '@/components/eventLinks/GuestAccountPrompt';
 import { Footer } from '@/components/ui/Footer';
 import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
@@ -18,6 +19,7 @@ export function InfoTab({ event }: { event: EventDetail }): ReactNode {
         {event.description ? <Txt selectable>{event.description}</Txt> : null}
         {event.state !== 'cancelled' && <TurnoutBanner event={event} />}
         {event.canManage && event.state === 'upcoming' && <HostActions event={event} />}
+        <GuestAccountPrompt />
       </Scroll>
       {event.state === 'upcoming' && (
         <Footer>

@@ -2,6 +2,7 @@ import { RSVP_VALUES } from '@social-plans/core';
 import type { EventDetail, Guest } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddGuestByName } from '@/components/eventLinks/AddGuestByName';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Txt } from '@/components/ui/Txt';
@@ -51,6 +52,7 @@ export function RsvpTab({ event }: { event: EventDetail }): ReactNode {
                 <AnswerForm event={event} guest={mine} />
               </>
             )}
+            <AddGuestByName event={event} />
           </View>
         }
       />
