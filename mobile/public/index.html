@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>Social Plans</title>
+    <script src="/app/registerWorker.js" defer></script>
     <style>
       html,
       body,

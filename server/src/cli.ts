@@ -1,13 +1,21 @@
-import { startServer } from './server';
+#!/usr/bin/env node
+import manifest from '../../package.json' with { type: 'json' };
+import { exitWithError, serveUntilStopped } from './server';
 import { readSettings, SetupError } from './settings';
 
-async function serve(): Promise<void> {
-  const server = await startServer(readSettings(process.env));
-  console.log(`Social Plans is running at ${server.services.publicUrl()}/app`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+const USAGE = `Usage: social-plans [--help | --version]
+
+Serves the API and the web app. The main settings, from the environment:
+  PORT, HOST     where to listen (4400, 127.0.0.1)
+  DATA_DIR       the folder for the SQLite file and photos (./data)
+  DATABASE_URL   a postgres:// URL, to use PostgreSQL instead
+  PUBLIC_URL     the address that links use`;
+
+async function run(argument: string | undefined): Promise<void> {
+  if (argument === undefined) await serveUntilStopped(readSettings(process.env));
+  else if (argument === '--help' || argument === '-h') console.log(USAGE);
+  else if (argument === '--version') console.log(manifest.version);
+  else throw new SetupError(`Unknown argument: ${argument}\n\n${USAGE}`);
 }
 
-serve().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
-  process.exit(1);
-});
+run(process.argv[2]).catch(exitWithError);

@@ -4,7 +4,7 @@ import { buildApp } from './app';
 import { openDatabase } from './db/open';
 import type { Services } from './http/context';
 import { scheduleJobs } from './jobs';
-import type { Settings } from './settings';
+import { SetupError, type Settings } from './settings';
 
 // The same two steps up from server/src and from the bundle in server/dist.
 const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
@@ -17,6 +17,21 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+function explainListenFailure(error: NodeJS.ErrnoException, { HOST, PORT }: Settings): Error {
+  switch (error.code) {
+    case 'EADDRINUSE':
+      return new SetupError(`Port ${PORT} is in use. Stop the program that has it, or set PORT to another.`);
+    case 'EACCES':
+      return new SetupError(`This user may not listen on port ${PORT}. Set PORT to one above 1023.`);
+    case 'EADDRNOTAVAIL':
+    case 'ENOTFOUND':
+    case 'EAI_AGAIN':
+      return new SetupError(`HOST: ${HOST} is not an address of this computer`);
+    default:
+      return error;
+  }
+}
+
 export async function startServer(
   settings: Settings,
   clock: () => number = Date.now,
@@ -24,7 +39,10 @@ export async function startServer(
   const database = await openDatabase(settings);
   const services: Services = { database, settings, clock, publicUrl: () => settings.PUBLIC_URL ?? url };
   const app = await buildApp(services, WEB_ROOT);
-  const url = await app.listen({ port: settings.PORT, host: settings.HOST });
+  const url = await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error) => {
+    await database.close();
+    throw explainListenFailure(error, settings);
+  });
   const stopJobs = scheduleJobs(services, app.log);
   return {
     url,
@@ -35,4 +53,19 @@ export async function startServer(
       await database.close();
     },
   };
+}
+
+/** Starts the server for a command: prints its address, and stops it on Ctrl-C. */
+export async function serveUntilStopped(settings: Settings): Promise<RunningServer> {
+  const server = await startServer(settings);
+  console.log(`Social Plans is running at ${server.services.publicUrl()}/app`);
+  let stopping: Promise<void> | undefined;
+  // Ctrl-C can arrive twice: from the terminal, and passed on by npm.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= server.stop()));
+  return server;
+}
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
 }

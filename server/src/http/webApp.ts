@@ -12,6 +12,10 @@ const NEVER_CHANGES = /^(_expo|assets)\//;
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true, suppressWarning: true });
   app.get('/', HIDDEN, (_request, reply) => reply.redirect('/app'));
+  // Without this header a worker may control /app/… but not /app itself.
+  app.get('/app/serviceWorker.js', HIDDEN, (_request, reply) =>
+    reply.header('service-worker-allowed', '/app').sendFile('serviceWorker.js'),
+  );
 
   for (const url of ['/app', '/app/*']) {
     app.get<{ Params: { '*'?: string } }>(url, HIDDEN, (request, reply) => {

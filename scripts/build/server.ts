@@ -1,0 +1,26 @@
+import { rmSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { build } from 'esbuild';
+import { inProject, SERVER_BUNDLE } from '../project';
+
+// The bundled CommonJS libraries expect these.
+const COMMON_JS_GLOBALS = `import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url), __dirname = import.meta.dirname;`;
+
+export async function bundleServer(): Promise<void> {
+  const outdir = dirname(SERVER_BUNDLE);
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    entryPoints: [inProject('server/src/cli.ts')],
+    outdir,
+    bundle: true,
+    // Only the database engine in use is loaded.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: ['better-sqlite3', 'sharp'],
+    banner: { js: COMMON_JS_GLOBALS },
+    logLevel: 'warning',
+  });
+}
