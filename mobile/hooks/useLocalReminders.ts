@@ -1,1 +1,45 @@
-export function useLocalReminders(): void {}
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from '@/components/ui/toast';
+import { devicePushToken, onNotificationOpened } from '@/services/deviceNotifications';
+import { pushGateway, type PushMessage } from '@/services/pushGateway';
+import { plannedReminders, scheduleReminders } from '@/services/reminders';
+import { bagRead } from '@/store/features/bring';
+import { eventsRead } from '@/store/features/events';
+import { useAppSelector } from '@/store/hooks';
+import { ownPage } from '@/utils/navigation';
+import { viewerZone } from '@/utils/viewerZone';
+import { useClient } from './useClient';
+import { useRead } from './useRead';
+
+function openPageOf({ path }: PushMessage): void {
+  router.push(ownPage(path));
+}
+
+/** Keeps the phone's day-before reminders in step with my bag, and opens the one that is tapped. */
+export function useLocalReminders(): void {
+  const { store } = useClient();
+  const userId = useAppSelector(({ session }) => session.userId);
+  const bag = useRead(bagRead, {}).data?.events;
+  const events = useRead(eventsRead, { when: 'upcoming' }).data?.events;
+
+  useEffect(() => {
+    if (!userId || !bag || !events) return;
+    void scheduleReminders(plannedReminders({ bag, events, userId, timeZone: viewerZone, now: Date.now() }));
+  }, [bag, events, userId]);
+
+  useEffect(() => {
+    void devicePushToken().then((token) => (token ? pushGateway.register(token) : undefined));
+    const stops = [
+      onNotificationOpened(openPageOf),
+      pushGateway.onReceive((message) =>
+        toast(`${message.title}. ${message.body}`, { label: 'Open', onPress: () => openPageOf(message) }),
+      ),
+    ];
+    return () => {
+      for (const stop of stops) stop();
+      // Closing the app unmounts this too, and then the reminders must stay.
+      if (store.getState().session.userId !== userId) void scheduleReminders([]);
+    };
+  }, [store, userId]);
+}

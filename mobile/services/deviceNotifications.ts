@@ -45,15 +45,17 @@ export async function devicePushToken(): Promise<string | null> {
   );
 }
 
-/** Asks once, at the moment when there is first something to be reminded of. */
-async function mayNotify(notifications: typeof ExpoNotifications): Promise<boolean> {
+/** Asks once, at the moment when I first bring something. */
+async function mayNotify(notifications: typeof ExpoNotifications, mayAsk: boolean): Promise<boolean> {
   // Android shows its prompt only to an app that has a channel.
   await notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: notifications.AndroidImportance.DEFAULT,
   });
   const { granted, status } = await notifications.getPermissionsAsync();
-  return status === 'undetermined' ? (await notifications.requestPermissionsAsync()).granted : granted;
+  return mayAsk && status === 'undetermined'
+    ? (await notifications.requestPermissionsAsync()).granted
+    : granted;
 }
 
 /** Makes these the only notifications that are scheduled. */
@@ -61,7 +63,8 @@ export async function replaceScheduled(reminders: Reminder[]): Promise<void> {
   const notifications = library();
   if (!notifications) return;
   await notifications.cancelAllScheduledNotificationsAsync();
-  if (reminders.length === 0 || !(await mayNotify(notifications))) return;
+  const mayAsk = reminders.some(({ bringing }) => bringing);
+  if (reminders.length === 0 || !(await mayNotify(notifications, mayAsk))) return;
   for (const { title, body, path, at } of reminders) {
     await notifications.scheduleNotificationAsync({
       content: { title, body, data: { path } },

@@ -9,6 +9,8 @@ const MOST_REMINDERS = 60;
 
 export interface Reminder extends PushMessage {
   at: number;
+  /** I bring something, which is the one reason to ask for the permission to notify. */
+  bringing: boolean;
 }
 
 interface ReminderSources {
@@ -35,6 +37,7 @@ export function plannedReminders({ bag, events, userId, timeZone, now }: Reminde
         body,
         path: `/event/${id}?tab=bring`,
         at,
+        bringing: Boolean(things.get(id)?.length),
       };
     })
     .sort((a, b) => a.at - b.at)

@@ -6,7 +6,7 @@ import { useClient } from '@/hooks/useClient';
 import { useMe } from '@/hooks/useMe';
 import { claimedByGuest, claimItem, dropAsk } from '@/store/features/bring';
 
-/** Yes and No for an item that I was asked to bring, and nothing for any other. */
+/** No and Yes for an item that I was asked to bring, and nothing for any other. */
 export function AskAnswer({ item }: { item: BringItem }): ReactNode {
   const { submit } = useClient();
   const { id: userId } = useMe();
@@ -17,16 +17,16 @@ export function AskAnswer({ item }: { item: BringItem }): ReactNode {
     <Inline>
       <Button
         small
-        label="Yes"
-        aria-label={`Yes, I'll bring ${item.label}`}
-        onPress={() => void submit(claimItem, { item, quantity })}
-      />
-      <Button
-        small
         kind="secondary"
         label="No"
         aria-label={`No, I can't bring ${item.label}`}
         onPress={() => void submit(dropAsk, { item, userId })}
+      />
+      <Button
+        small
+        label="Yes"
+        aria-label={`Yes, I'll bring ${item.label}`}
+        onPress={() => void submit(claimItem, { item, quantity })}
       />
     </Inline>
   );

@@ -12,7 +12,16 @@ import type {
   PackItemInput,
 } from './bringInputs';
 import { addItems } from './bringItems';
-import { adopt, itemTopics, listTopics, onItem, onList, recount, removeWhere } from './bringPatches';
+import {
+  adopt,
+  itemTopics,
+  listTopics,
+  onItem,
+  onItemEnteringBag,
+  onList,
+  recount,
+  removeWhere,
+} from './bringPatches';
 
 export function claimedByGuest(item: BringItem, userId: string): number {
   return item.claims.find((claim) => claim.userId === userId)?.quantity ?? 0;
@@ -60,7 +69,7 @@ export const claimItem: WriteDefinition<ClaimItemInput, 'PUT /bring-items/:id/cl
     // A first claim also answers the invitation.
     stale: ({ item }) => [...listTopics(item), `event:${item.eventId}`],
     apply: (input, { meId, answer }) =>
-      onItem(input.item, meId, (held) =>
+      onItemEnteringBag(input.item, meId, (held) =>
         answer ? adopt(held, answer) : claim(held, input, input.userId ?? meId),
       ),
     explain({ item }, failure) {

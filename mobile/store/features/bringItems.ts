@@ -17,6 +17,7 @@ import {
   listTopics,
   onBag,
   onItem,
+  onItemEnteringBag,
   onList,
   recount,
   regroup,
@@ -140,7 +141,7 @@ export const restoreItem = defineWrite('POST /bring-items/:id/restore', {
       list.items.splice(index ?? list.items.length, 0, copyOf(item));
       regroup(list);
     }),
-    ...onItem(item, meId, (held) => answer && adopt(held, answer.item)),
+    ...onItemEnteringBag(item, meId, (held) => answer && adopt(held, answer.item)),
   ],
 });
 

@@ -58,7 +58,7 @@ export function onBag(eventId: string, meId: string, change: (event: BagEvent) =
   });
 }
 
-/** Changes one item on the list and in my bag, which it may enter or leave. The bag knows no headcount. */
+/** Changes one item on the list and in my bag, which it may leave. The bag knows no headcount. */
 export function onItem(
   seen: BringItem,
   meId: string,
@@ -74,9 +74,20 @@ export function onItem(
       if (item.section !== section) regroup(list);
     }),
     onBag(seen.eventId, meId, ({ items }) => {
-      if (!items.some(isIt)) items.push(copyOf(seen));
-      change(items.find(isIt)!);
+      const item = items.find(isIt);
+      if (item) change(item);
     }),
+  ];
+}
+
+/** As `onItem`, for a change that can put the item into my bag. */
+export function onItemEnteringBag(...[seen, meId, change]: Parameters<typeof onItem>): Patch[] {
+  return [
+    patch(bagRead, {}, ({ events }) => {
+      const items = events.find(({ id }) => id === seen.eventId)?.items;
+      if (items && !items.some(({ id }) => id === seen.id)) items.push(copyOf(seen));
+    }),
+    ...onItem(seen, meId, change),
   ];
 }
 

@@ -46,10 +46,13 @@ test('one reminder follows my claim and the event, and goes with the claim', asy
   expect(mockPhone.scheduled).toEqual([]);
 });
 
-test('only the host is reminded of what is still needed', async () => {
+test('only the host is reminded of what is still needed, and is not asked for permission over it', async () => {
   const event = { ...potluck, state: 'upcoming', bring: { total: 3, covered: 2 } };
-  await remind([], [event]);
+  await remind([], [{ ...event, canManage: true }]);
   expect(mockPhone).toMatchObject({ prompts: 0, scheduled: [] });
+  mockPhone.status = 'granted';
+  await remind([], [event]);
+  expect(mockPhone.scheduled).toEqual([]);
   await remind([], [{ ...event, canManage: true }]);
   expect(mockPhone.scheduled.map(([, , body]) => body)).toEqual(['1 thing is still needed.']);
 });

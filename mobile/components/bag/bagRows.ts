@@ -1,0 +1,33 @@
+import type { BringItem } from '@social-plans/core/contract';
+import { claimedByGuest, type BagEvent } from '@/store/features/bring';
+
+export type BagRow =
+  | { kind: 'event'; key: string; event: BagEvent }
+  | { kind: 'thing'; key: string; item: BringItem; last: boolean }
+  | { kind: 'ask'; key: string; item: BringItem; quantity: number; asker: string; last: boolean };
+
+/** Each event's heading, its open asks and then what to pack, as one list that can be virtualised. */
+export function bagRows(events: BagEvent[], userId: string, now: number): BagRow[] {
+  return events.flatMap((event) => {
+    const asks = event.items.flatMap((item) =>
+      item.asks
+        .filter((ask) => ask.userId === userId)
+        .map(({ quantity, askerId }) => ({
+          kind: 'ask' as const,
+          item,
+          quantity,
+          asker: event.askers[askerId] ?? 'Someone',
+        })),
+    );
+    const things = event.items
+      .filter((item) => item.everyonesOwn || claimedByGuest(item, userId) > 0)
+      .map((item) => ({ kind: 'thing' as const, item }));
+    const rows = [...asks, ...things];
+    // A stored bag can be older than the end of its events.
+    if (rows.length === 0 || Date.parse(event.endsAt) <= now) return [];
+    return [
+      { kind: 'event' as const, key: event.id, event },
+      ...rows.map((row, at) => ({ ...row, key: `${row.kind} ${row.item.id}`, last: at === rows.length - 1 })),
+    ];
+  });
+}
