@@ -1,4 +1,5 @@
 import type { BringItem } from '../../contract';
+import { inWords, plural } from '../../text';
 import { MAX_BRING_ITEMS } from '../limits';
 import type { Outcome } from './outcomes';
 import type { DraftItem } from './types';
@@ -54,4 +55,16 @@ export function roomProblem({ additions }: ListChanges, listed: number): string 
   if (additions.length <= room) return null;
   const left = room === 0 ? 'this one is full' : `this one has room for ${room} more`;
   return `A list can have up to ${MAX_BRING_ITEMS.toLocaleString('en')} items, and ${left}`;
+}
+
+/** "Added 5 items and 2 names", for the toast that offers Undo. */
+export function changesText({ additions, raises, claims, asks }: ListChanges): string {
+  const names = claims.length + asks.length;
+  const added = [
+    ...(additions.length > 0 ? [plural(additions.length, 'item')] : []),
+    ...(names > 0 ? [plural(names, 'name')] : []),
+  ];
+  const raised = plural(raises.length, 'count');
+  if (added.length === 0) return `Raised ${raised}`;
+  return `Added ${inWords(added)}${raises.length > 0 ? `, raised ${raised}` : ''}`;
 }

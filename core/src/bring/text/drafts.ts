@@ -1,5 +1,6 @@
 import { MAX_QUANTITY } from '../limits';
 import { takesPart } from '../permissions';
+import { countText } from '../wording';
 import { asTyped, readCount } from './counts';
 import { guestFinder, type FindGuest } from './mentions';
 import type { DraftItem, ListContext, Mention, PreviewRow, ReadLine } from './types';
@@ -82,4 +83,17 @@ export function isAsTyped({ source, item }: PreviewRow): boolean {
 export function restoredRow(row: PreviewRow): PreviewRow {
   const item = draftItem(row.source ?? row.item.label, { section: row.item.section });
   return previewRow(row.key, item, { source: row.source });
+}
+
+/** "3 bottles", "2 each" or "Everyone". */
+export function draftAmount({ quantity, unit, perPerson, everyonesOwn }: DraftItem): string {
+  if (everyonesOwn) return 'Everyone';
+  return perPerson === null ? countText(quantity, unit) : `${countText(perPerson, unit)} each`;
+}
+
+/** "Ice, 2 bags", or only the label for one of a thing. */
+export function draftTitle(item: DraftItem): string {
+  if (item.everyonesOwn) return `${item.label}, everyone's own`;
+  const amount = draftAmount(item);
+  return amount === '1' ? item.label : `${item.label}, ${amount}`;
 }

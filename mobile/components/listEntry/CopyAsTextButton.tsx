@@ -1,0 +1,11 @@
+import { listAsText } from '@social-plans/core/bring/text/copyText';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { copyText } from '@/utils/copyText';
+import type { ListProps } from './useListContext';
+
+export function CopyAsTextButton({ event, list: { items } }: ListProps): ReactNode {
+  const copy = (): Promise<void> =>
+    copyText(listAsText({ event, items }), 'Copied. Paste it back here once people have added their names.');
+  return <Button small kind="secondary" icon="copy-outline" label="Copy as text" onPress={copy} />;
+}

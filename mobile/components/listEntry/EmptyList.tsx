@@ -1,0 +1,46 @@
+import { rowsOfItems } from '@social-plans/core/bring/text/drafts';
+import { STARTER_LISTS } from '@social-plans/core/bring/text/starters';
+import type { DraftItem } from '@social-plans/core/bring/text/types';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useMe } from '@/hooks/useMe';
+import { PastLists } from './PastLists';
+import { PreviewSheet } from './PreviewSheet';
+import { useListContext, type ListProps } from './useListContext';
+
+/** Ways to start a list that has no items. It goes inside something that scrolls. */
+export function EmptyList(props: ListProps): ReactNode {
+  const context = useListContext(props);
+  const hasAccount = useMe().kind === 'member';
+  const [chosen, setChosen] = useState<readonly DraftItem[] | null>(null);
+  return (
+    <View style={styles.empty}>
+      <Txt role="heading" aria-level={2} variant="title">
+        What should people bring?
+      </Txt>
+      <Txt tone="mutedOnPage">Type or paste a list below, or start from one of these.</Txt>
+      <SectionLabel>Starter lists</SectionLabel>
+      <ChipRow label="Starter lists">
+        {STARTER_LISTS.map(({ name, emoji, items }) => (
+          <Chip
+            key={name}
+            label={name}
+            leading={<Txt aria-hidden>{emoji}</Txt>}
+            onPress={() => setChosen(items)}
+          />
+        ))}
+      </ChipRow>
+      {hasAccount && <PastLists onChoose={setChosen} />}
+      {chosen && (
+        <PreviewSheet rows={rowsOfItems(chosen)} context={context} onClose={() => setChosen(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { gap: space.tight, paddingTop: space.gap } });

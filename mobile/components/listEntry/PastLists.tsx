@@ -1,0 +1,51 @@
+import { dayText, plural } from '@social-plans/core';
+import type { BringItem } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCall } from '@/hooks/useCall';
+import { useRead } from '@/hooks/useRead';
+import { eventsRead } from '@/store/features/events';
+
+const BATCH = 5;
+
+/** My past events that had a list. With none, it shows nothing. */
+export function PastLists({ onChoose }: { onChoose(items: BringItem[]): void }): ReactNode {
+  const { data, loadMore } = useRead(eventsRead, { when: 'past' });
+  const { call, busy, failure } = useCall();
+  const [drawn, setDrawn] = useState(BATCH);
+  const events = data?.events.filter(({ bring }) => bring.total > 0) ?? [];
+  const hasMore = events.length > drawn || Boolean(data?.nextCursor);
+  if (events.length === 0 && !hasMore) return null;
+
+  async function choose(id: string): Promise<void> {
+    if (busy) return;
+    const outcome = await call('GET /events/:id/bring-items', { params: { id } });
+    if (outcome.ok) onChoose(outcome.value.items);
+  }
+
+  function showOlder(): void {
+    setDrawn(drawn + BATCH);
+    if (events.length < drawn + BATCH) loadMore();
+  }
+
+  return (
+    <View aria-busy={busy}>
+      <SectionLabel>Copy from a past event</SectionLabel>
+      <ErrorText>{failure?.message}</ErrorText>
+      {events.slice(0, drawn).map(({ id, title, startsAt, timeZone, bring }) => (
+        <ListRow
+          key={id}
+          icon="copy-outline"
+          title={title}
+          caption={`${dayText(startsAt, timeZone)} · ${plural(bring.total, 'item')} to claim`}
+          onPress={() => choose(id)}
+        />
+      ))}
+      {hasMore && <Button small kind="plain" label="Show older events" onPress={showOlder} />}
+    </View>
+  );
+}

@@ -1,0 +1,132 @@
+import { plural } from '@social-plans/core';
+import { changeCount, changesOf, changesText, roomProblem } from '@social-plans/core/bring/text/changes';
+import { outcomesOf, type Outcome } from '@social-plans/core/bring/text/outcomes';
+import type { ListContext, PreviewRow } from '@social-plans/core/bring/text/types';
+import { Fragment, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet } from '@/components/ui/Sheet';
+import { toast } from '@/components/ui/toast';
+import { PreviewLine } from './PreviewLine';
+import { RowEditor } from './RowEditor';
+import { useApplyChanges } from './useApplyChanges';
+
+// A sheet scrolls as a whole and cannot recycle rows, so a long paste is drawn in batches.
+const BATCH = 50;
+
+interface Props {
+  rows: PreviewRow[];
+  context: ListContext;
+  isPastedBack?: boolean;
+  onClose(wasAdded: boolean): void;
+}
+
+function isFlagged({ action, row }: Outcome): boolean {
+  return action === 'fix' || (action === 'skip' && row.choice !== 'drop');
+}
+
+/** Shows what rows would do to the list, lets each be changed, and applies them together. */
+export function PreviewSheet({ rows: asRead, context, isPastedBack, onClose }: Props): ReactNode {
+  const apply = useApplyChanges(context);
+  const [rows, setRows] = useState(asRead);
+  const [openKey, setOpenKey] = useState<number | null>(null);
+  const [drawn, setDrawn] = useState(BATCH);
+  // Fixed when chosen, so that a row does not vanish while it is being put right.
+  const [onlyKeys, setOnlyKeys] = useState<Set<number> | null>(null);
+  const wasApplied = useRef(false);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const outcomes = useMemo(() => outcomesOf(rows, context), [rows, context]);
+  const changes = changesOf(outcomes);
+  const count = changeCount(changes);
+  const flagged = outcomes.filter(isFlagged);
+  const toFix = flagged.filter(({ action }) => action === 'fix');
+  const noRoom = roomProblem(changes, context.items.length);
+  const shown = onlyKeys ? outcomes.filter(({ row }) => onlyKeys.has(row.key)) : outcomes;
+  const isOnlyAdding = count === changes.additions.length && !isPastedBack;
+  const verb = isOnlyAdding ? 'Add' : 'Apply';
+
+  function change(changed: PreviewRow): void {
+    setRows((before) => before.map((row) => (row.key === changed.key ? changed : row)));
+  }
+
+  function showOnly(some: Outcome[]): void {
+    setOnlyKeys(new Set(some.map(({ row }) => row.key)));
+  }
+
+  function confirm(): void {
+    if (toFix.length > 0) return showOnly(toFix);
+    if (wasApplied.current) return;
+    wasApplied.current = true;
+    onClose(true);
+    toast(changesText(changes), { label: 'Undo', onPress: apply(changes) });
+  }
+
+  return (
+    <Sheet
+      title={count > 0 ? `${verb} ${plural(count, isOnlyAdding ? 'item' : 'change')}` : 'Nothing to add yet'}
+      caption={
+        isPastedBack
+          ? 'Only what people added to the copy.'
+          : `Tap a row to change ${rows[0]?.source ? 'how it was read' : 'it or leave it out'}.`
+      }
+      onClose={() => onClose(false)}
+      footer={
+        <>
+          <Button grow kind="secondary" label="Cancel" onPress={() => onClose(false)} />
+          <Button
+            grow
+            label={toFix.length > 0 ? `Fix ${plural(toFix.length, 'row')}` : `${verb} ${count}`}
+            disabled={toFix.length === 0 && (count === 0 || noRoom !== null)}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      <ErrorText>{noRoom}</ErrorText>
+      {(onlyKeys || (flagged.length > 0 && rows.length > 8)) && (
+        <ChipRow role="radiogroup" label="Rows to show">
+          <Chip label={`All ${rows.length}`} selected={!onlyKeys} onPress={() => setOnlyKeys(null)} />
+          <Chip
+            label={`To check ${flagged.length}`}
+            selected={onlyKeys !== null}
+            onPress={() => showOnly(flagged)}
+          />
+        </ChipRow>
+      )}
+      <View>
+        {shown.slice(0, drawn).map((outcome, index) => {
+          const { key, item } = outcome.row;
+          const above = shown[index - 1]?.row.item.section ?? null;
+          return (
+            <Fragment key={key}>
+              {item.section !== above && <SectionLabel>{item.section ?? 'Other'}</SectionLabel>}
+              <PreviewLine
+                outcome={outcome}
+                context={context}
+                isOpen={key === openKey}
+                onToggle={() => setOpenKey(key === openKey ? null : key)}
+                onChange={change}
+              />
+              {key === openKey && (
+                <RowEditor row={outcome.row} onChange={change} onDone={() => setOpenKey(null)} />
+              )}
+            </Fragment>
+          );
+        })}
+      </View>
+      {shown.length > drawn && (
+        <Button
+          small
+          kind="secondary"
+          label={`Show more (${shown.length - drawn} left)`}
+          onPress={() => setDrawn(drawn + 2 * BATCH)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Footer } from '@/components/ui/Footer';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
+import { radius, space } from '@/constants/theme';
+import { EntryNotice } from './EntryNotice';
+import { PreviewSheet } from './PreviewSheet';
+import { submitOnEnter } from './submitOnEnter';
+import { useListContext, type ListProps } from './useListContext';
+import { useQuickAdd } from './useQuickAdd';
+
+const FIELD_LABEL = 'Add an item or paste a list';
+
+/** The field pinned under the list, for one typed line or a whole pasted list. */
+export function QuickAdd(props: ListProps): ReactNode {
+  const context = useListContext(props);
+  const entry = useQuickAdd(context);
+  const field = useRef<TextInput>(null);
+
+  function toggleMine(): void {
+    entry.toggleMine();
+    field.current?.focus();
+  }
+
+  function submit(): void {
+    field.current?.focus();
+    entry.submit();
+  }
+
+  return (
+    <Footer>
+      <View style={styles.above}>
+        {entry.notice ? (
+          <EntryNotice notice={entry.notice} onAction={entry.act} />
+        ) : (
+          <Inline>
+            <Chip
+              role="checkbox"
+              label="I'm bringing…"
+              icon={entry.isMine ? 'checkmark' : 'hand-right-outline'}
+              selected={entry.isMine}
+              onPress={toggleMine}
+            />
+          </Inline>
+        )}
+      </View>
+      <Inline>
+        <View style={styles.grow}>
+          <Field
+            bare
+            multiline
+            ref={field}
+            label={FIELD_LABEL}
+            placeholder={entry.isMine ? 'What are you bringing?' : FIELD_LABEL}
+            value={entry.text}
+            onChangeText={entry.type}
+            style={styles.input}
+            {...submitOnEnter(entry.submit)}
+          />
+        </View>
+        <IconDisc icon="arrow-up" label="Add to the list" ground="ink" onPress={submit} />
+      </Inline>
+      {entry.preview && <PreviewSheet {...entry.preview} context={context} onClose={entry.closePreview} />}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { marginTop: -space.tight, marginBottom: -space.tight / 2 },
+  grow: { flex: 1 },
+  input: { minHeight: 50, maxHeight: 96, lineHeight: 22, paddingVertical: 13, borderRadius: radius.card },
+});
