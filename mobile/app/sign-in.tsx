@@ -1,5 +1,6 @@
 import type { SessionAnswer } from '@social-plans/core/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmailForm } from '@/components/account/EmailForm';
@@ -31,6 +32,7 @@ export default function SignInPage(): ReactNode {
     );
   return (
     <Page ground="night">
+      <StatusBar style="light" />
       <Scroll contentContainerStyle={styles.centred}>
         <Welcome guestName={me?.displayName} />
         <EmailForm startsOnCreate={create === '1'} onSession={enter} />

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { NoticeList } from '@/components/inbox/NoticeList';
+import { DetailBody } from '@/components/ui/DetailBody';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { useRead } from '@/hooks/useRead';
+import { inboxRead } from '@/store/features/inbox';
+
+export default function InboxPage(): ReactNode {
+  const read = useRead(inboxRead, {});
+  return (
+    <Page>
+      <PageHeader back title="Inbox" />
+      <DetailBody>
+        <Loaded read={read}>
+          {({ notifications }) => <NoticeList notices={notifications} onEndReached={read.loadMore} />}
+        </Loaded>
+      </DetailBody>
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export { EditProfileForm as default } from '@/components/account/EditProfileForm';

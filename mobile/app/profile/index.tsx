@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { ProfileMenu } from '@/components/account/ProfileMenu';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Scroll } from '@/components/ui/Scroll';
+
+export default function ProfilePage(): ReactNode {
+  return (
+    <Page>
+      <PageHeader back title="Profile" />
+      <Scroll>
+        <ProfileCard />
+        <ProfileMenu />
+      </Scroll>
+    </Page>
+  );
+}

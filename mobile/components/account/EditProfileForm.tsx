@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { FormPage } from '@/components/ui/FormPage';
+import { useCall } from '@/hooks/useCall';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+import { changeProfile } from '@/store/features/account';
+import { goBack } from '@/utils/navigation';
+import { ProfileFields } from './ProfileFields';
+import { useProfileDraft } from './useProfileDraft';
+
+export function EditProfileForm(): ReactNode {
+  const me = useMe();
+  const client = useClient();
+  const draft = useProfileDraft(me);
+  const { call, busy } = useCall();
+  const [error, setError] = useState<string | null>(null);
+
+  async function save(): Promise<boolean> {
+    const changes = draft.check();
+    if (!changes) return false;
+    const { handle, ...others } = changes;
+    // Only the server knows whether a handle is free. The rest can wait in the outbox.
+    if (handle !== me.handle) {
+      const outcome = await call('PATCH /me', { body: { handle } }, ['me']);
+      if (!outcome.ok) {
+        setError(draft.form.refuse(outcome.failure) ? null : outcome.failure.message);
+        return false;
+      }
+    }
+    void client.submit(changeProfile, others);
+    goBack();
+    return true;
+  }
+
+  return (
+    <FormPage
+      title="Edit profile"
+      submitLabel="Save"
+      dirty={draft.dirty}
+      busy={busy}
+      error={error}
+      onSubmit={save}
+    >
+      <ProfileFields draft={draft} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,91 @@
+import { areaName, type Point } from '@social-plans/core';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRead } from '@/hooks/useRead';
+import { locateDevice } from '@/services/location';
+import { placesRead } from '@/store/features/account';
+import { PlaceSearch, type PlaceOption, type Places } from './PlaceSearch';
+
+const LOCATION_PROBLEMS = {
+  denied: 'Location access is off. Pick a city instead.',
+  unavailable: "Couldn't find where you are. Pick a city instead.",
+};
+
+interface Props {
+  value: Point | null;
+  /** Its cities are offered first. */
+  countryCode: string | null;
+  onChange(home: Point | null): void;
+}
+
+export function HomeAreaField({ value, countryCode, onChange }: Props): ReactNode {
+  const cities = useRead(placesRead, {}).data?.cities ?? [];
+  const [open, setOpen] = useState(false);
+  const [locating, setLocating] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  function choose({ lat, lng }: Point): void {
+    onChange({ lat, lng });
+    setOpen(false);
+  }
+
+  async function locate(): Promise<void> {
+    setProblem(null);
+    setLocating(true);
+    const found = await locateDevice();
+    setLocating(false);
+    if (typeof found === 'string') setProblem(LOCATION_PROBLEMS[found]);
+    else choose(found);
+  }
+
+  function cityOptions({ countries }: Places): PlaceOption[] {
+    const countryNames = new Map(countries.map(({ code, name }) => [code, name]));
+    return [...cities]
+      .sort((a, b) => Number(b.countryCode === countryCode) - Number(a.countryCode === countryCode))
+      .map((city) => ({
+        name: city.name,
+        caption: countryNames.get(city.countryCode),
+        pick: () => choose(city),
+      }));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="location-outline"
+        title="Home area"
+        caption={value ? areaName(value, cities) : 'Optional. Only you see it.'}
+        onPress={() => setOpen(true)}
+      >
+        {value && (
+          <IconDisc icon="close" ground="none" label="Remove home area" onPress={() => onChange(null)} />
+        )}
+      </ListRow>
+      {open && (
+        <Sheet
+          title="Home area"
+          caption="It is kept to about a kilometre, and only you see it."
+          onClose={() => setOpen(false)}
+        >
+          <Button
+            kind="secondary"
+            icon="navigate-outline"
+            label="Use my location"
+            busy={locating}
+            onPress={locate}
+          />
+          <ErrorText>{problem}</ErrorText>
+          <PlaceSearch
+            label="Search cities"
+            optionsOf={cityOptions}
+            noMatch="That place isn't listed. Try the nearest large city, or use your location."
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Notice } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { standingOf } from '@/components/friends/friendRows';
+import { RequestAnswer } from '@/components/friends/RequestAnswer';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { useNow } from '@/hooks/useNow';
+import { useRead } from '@/hooks/useRead';
+import { friendsRead } from '@/store/features/friends';
+import { NoticeRow } from './NoticeRow';
+import { useNewNotices } from './useNewNotices';
+
+export function NoticeList({
+  notices,
+  onEndReached,
+}: {
+  notices: Notice[];
+  onEndReached(): void;
+}): ReactNode {
+  const now = useNow();
+  const newIds = useNewNotices(notices);
+  const friendships = useRead(friendsRead, {}).data?.friendships ?? [];
+
+  function answerTo({ kind, subjectId }: Notice): ReactNode {
+    if (kind === 'friend.requested') {
+      const request = friendships.find((each) => each.id === subjectId && standingOf(each) === 'incoming');
+      return request && <RequestAnswer request={request} />;
+    }
+    return null;
+  }
+
+  return (
+    <List
+      data={notices}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <NoticeRow notice={item} isNew={newIds.includes(item.id)} now={now} answer={answerTo(item)} />
+      )}
+      onEndReached={onEndReached}
+      ListEmptyComponent={
+        <EmptyState
+          icon="notifications-outline"
+          text="Nothing yet. Invitations, requests and changes to your events arrive here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { clockText, relativeDayText } from '@social-plans/core';
+import type { Notice } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { palette, radius, space } from '@/constants/theme';
+import { ownPage } from '@/utils/navigation';
+import { viewerZone } from '@/utils/viewerZone';
+
+const DISC = 40;
+const ICONS_BY_AREA: Record<string, IconName> = {
+  friend: 'person-add-outline',
+  plan: 'stats-chart-outline',
+  event: 'calendar-outline',
+  bring: 'basket-outline',
+  cost: 'wallet-outline',
+  todo: 'checkbox-outline',
+  idea: 'bulb-outline',
+  group: 'people-outline',
+};
+
+interface Props {
+  notice: Notice;
+  isNew: boolean;
+  now: number;
+  /** Controls that answer it in place. */
+  answer: ReactNode;
+}
+
+export function NoticeRow({ notice: { kind, text, path, createdAt }, isNew, now, answer }: Props): ReactNode {
+  const when = `${relativeDayText(createdAt, viewerZone, now)}, ${clockText(createdAt, viewerZone)}`;
+  return (
+    <View style={styles.row}>
+      <Tap
+        aria-label={`${isNew ? 'New: ' : ''}${text}. ${when}`}
+        style={styles.main}
+        onPress={() => router.push(ownPage(path))}
+      >
+        <View style={[styles.disc, isNew && styles.newDisc]}>
+          <Icon name={ICONS_BY_AREA[kind.split('.')[0]!] ?? 'notifications-outline'} />
+        </View>
+        <View style={styles.words}>
+          <Txt variant={isNew ? 'row' : 'body'}>{text}</Txt>
+          <Txt variant="meta" tone="muted">
+            {when}
+          </Txt>
+        </View>
+        {isNew && <View style={styles.dot} />}
+      </Tap>
+      {answer ? <View style={styles.answer}>{answer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 4, paddingVertical: space.gap, borderBottomWidth: 1, borderBottomColor: palette.divider },
+  main: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  disc: {
+    width: DISC,
+    height: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.field,
+  },
+  newDisc: { backgroundColor: palette.sage },
+  words: { flex: 1, gap: 2 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: palette.alert },
+  answer: { flexDirection: 'row', paddingStart: DISC + space.gap },
+});
