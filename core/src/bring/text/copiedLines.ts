@@ -7,6 +7,7 @@ import type { DraftItem, Mention } from './types';
 /** The box at the start, or whatever someone ticked it with. */
 const BOX = /^(?:[☐☑☒✅✔✓⬜]\ufe0f?|\[[ x]?\]) ?/i;
 const OUR_WORDS = new RegExp(`(?:\\d[^,]{0,60})?${STILL_NEEDED}|${EVERYONES_OWN}`, 'gi');
+const OUR_WORDS_FIRST = new RegExp(`^(?:\\d[^(]{0,60})?${STILL_NEEDED}`, 'i');
 const NEED = new RegExp(`^(?:\\d+ of )?(\\d+) (?:(.+) )?${STILL_NEEDED}`);
 const AMOUNT_LAST = /^(.+?) ?[(:x×-]* ?(\d+)x?(?: [^\s()]+)?\)?$/i;
 const AMOUNT_FIRST = /^(\d+)x? (.+)$/i;
@@ -30,6 +31,11 @@ function needIn(entries: readonly string[]): Partial<DraftItem> {
   return { quantity: asQuantity(digits ?? String(claimed)) ?? 1, unit };
 }
 
+/** A copy's ticks come before what is still needed, so "still needed Jo ✓" is someone's own. */
+function isTicked(entry: string): boolean {
+  return entry.endsWith(CLAIMED) && !OUR_WORDS_FIRST.test(entry);
+}
+
 /** Takes apart a line in the shape that "Copy as text" writes. */
 export function readCopiedLine(line: string): CopiedLine | null {
   const cut = line.indexOf(DIVIDER);
@@ -39,12 +45,12 @@ export function readCopiedLine(line: string): CopiedLine | null {
     .replaceAll(CLAIMED, `${CLAIMED},`)
     .split(',')
     .map(tidyLine);
-  const others = entries.filter((entry) => !entry.endsWith(CLAIMED)).join(',');
+  const others = entries.filter((entry) => !isTicked(entry)).join(',');
   const written = others.replace(OUR_WORDS, ',');
   return {
     label: line.slice(0, cut).replace(BOX, ''),
     hasBox: BOX.test(line),
-    ticked: entries.filter((entry) => entry.endsWith(CLAIMED)),
+    ticked: entries.filter(isTicked),
     written: written.split(','),
     hasOurWords: written !== others,
     need: needIn(entries),

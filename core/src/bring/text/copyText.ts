@@ -1,5 +1,5 @@
 import type { BringItem } from '../../contract';
-import { tidyLine } from '../../text';
+import { fold, tidyLine } from '../../text';
 import { countText } from '../wording';
 import type { ListContext } from './types';
 
@@ -15,8 +15,9 @@ export const EVERYONES_OWN = 'everyone brings their own';
 export const TITLE_START = 'Bring list: ';
 export const INVITATION = 'Put your name after a line, or add a line.';
 
-/** Which event the copy is of, how many items it had, and a digest of its lines. */
-export const VERSION_MARK = /\(list ([0-9a-z]{3})-(\d{1,4})-([0-9a-z]{5})\)/;
+/** Which event the copy is of, how many items it had, a digest of its lines, and the sum of its ticks. */
+export const VERSION_MARK = /\(list ([0-9a-z]{3})-(\d{1,4})-([0-9a-z]{5})-([0-9a-z]{4})\)/;
+const TICK_SUM_LENGTH = 4;
 
 /** FNV-1a. It only has to tell versions of one list apart. */
 function digest(text: string, length: number): string {
@@ -24,6 +25,22 @@ function digest(text: string, length: number): string {
   for (let index = 0; index < text.length; index++)
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   return (hash >>> 0).toString(36).padStart(length, '0').slice(-length);
+}
+
+/** A ticked name, and the label of its line as copied. */
+export interface TickedName {
+  label: string;
+  entry: string;
+}
+
+/** A sum, unlike a digest, lets the reader find the ticks that were added: it is right again without them. */
+export function tickSum(ticks: readonly TickedName[]): number {
+  const values = ticks.map(({ label, entry }) => parseInt(digest(fold(label) + entry, TICK_SUM_LENGTH), 36));
+  return wrappedSum(values);
+}
+
+export function wrappedSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => (sum + value) % 36 ** TICK_SUM_LENGTH, 0);
 }
 
 export function copiedLabel(label: string): string {
@@ -75,6 +92,10 @@ export function listAsText({ event, items }: Pick<ListContext, 'event' | 'items'
   const blocks = [...sections]
     .filter(([, lines]) => lines.length > 0)
     .map(([section, lines]) => [...(section ? [`${copiedLabel(section)}:`] : []), ...lines].join('\n'));
-  const mark = `(list ${digest(event.id, 3)}-${items.length}-${digest(blocks.join('\n'), 5)})`;
+  const ticks = items
+    .filter(({ everyonesOwn }) => !everyonesOwn)
+    .flatMap((item) => claimEntries(item, names).map((entry) => ({ label: copiedLabel(item.label), entry })));
+  const sum = tickSum(ticks).toString(36).padStart(TICK_SUM_LENGTH, '0');
+  const mark = `(list ${digest(event.id, 3)}-${items.length}-${digest(blocks.join('\n'), 5)}-${sum})`;
   return [`${TITLE_START}${event.title}\n${INVITATION}`, ...blocks, mark].join('\n\n');
 }

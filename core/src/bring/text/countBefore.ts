@@ -1,6 +1,8 @@
 import { asQuantity, hasLetter, matchParts, withPlainDigits } from './digits';
 import type { Counted } from './types';
 import {
+  CONTAINERS,
+  COUNTED_THINGS,
   COUNTERS,
   isContainer,
   MEASURES,
@@ -19,6 +21,7 @@ const JOINED_COUNTER = new RegExp(`^(\\d+)([${COUNTERS}])( ?の?)(\\D+)$`);
 const DOZENS = /^(?:(half(?: an?)?|a half|1\/2|½|\S+)[ -])?(?:dozen|doz\.?) (?:of )?(.+)$/i;
 /** "2L cola", "500 g mince", "6-packs": a size, so the number before it is a count. */
 const SIZE = /^\d+(?:[.,]\d+)?(?: ?(?:k?g|[mc]?l|lbs?|oz|lit(?:re|er)s?|packs?|%)(?![a-z])|-[a-z]{2}|up\b)/i;
+const LARGEST_IN_A_TITLE = 10;
 const SECOND_COUNT = /(?:,|;| and| or| [&+/]) \d/i;
 
 function looksPlural(text: string): boolean {
@@ -51,6 +54,20 @@ function isCountable(quantity: number, rest: string): boolean {
     return first !== 'pack' && next !== 'of' && looksPlural(plain.slice(word.length));
   }
   return !/^[=:.,)]/.test(plain);
+}
+
+/**
+ * "7 Wonders", "3 Musketeers bars", "5 Alive": a small number before a capital may start a title or a brand,
+ * and a wrong count is worse than none. "4 Chairs" and "2 Bluetooth speakers" are plainly things.
+ */
+function mayBeTitle(quantity: number, rest: string): boolean {
+  if (quantity < 2 || quantity > LARGEST_IN_A_TITLE || !/^[A-Z][a-z]+(?![^ !,.:'’(-])/.test(rest))
+    return false;
+  const words = rest.split(/[ ,(]+/);
+  const isThing = (word: string): boolean => COUNTED_THINGS.has(word.toLowerCase());
+  if (CONTAINERS.has(words[0]?.toLowerCase() ?? '') || isThing(words[0] ?? '')) return false;
+  // A plural straight after the number is the title itself, whatever follows.
+  return looksPlural(words[0] ?? '') || !words.slice(1).some((word) => isThing(word) || looksPlural(word));
 }
 
 function afterTimes(digits: string | undefined, rest: string = ''): Counted | null {
@@ -99,5 +116,6 @@ export function countBefore(text: string): Counted | null {
   const [digits, , rest] = matchParts(text, NUMBER) ?? [];
   if (!rest) return spelledOut(text);
   const quantity = asQuantity(digits);
-  return quantity !== null && isCountable(quantity, rest) ? withUnit(quantity, rest) : null;
+  if (quantity === null || !isCountable(quantity, rest) || mayBeTitle(quantity, rest)) return null;
+  return withUnit(quantity, rest);
 }

@@ -17,7 +17,7 @@ it('the copy has the sections, what is needed, who has what, and a short mark', 
     ...['', '☐ Mug — everyone brings their own'],
     ...['', 'Food:', '☑ Pie — Noor (apple) ✓'],
     ...['', 'Drinks:', '☐ Ice — Maya (1 bag) ✓, 2 of 3 bags still needed', LEMONADE],
-    ...['', expect.stringMatching(/^\(list .{11}\)$/)],
+    ...['', expect.stringMatching(/^\(list .{16}\)$/)],
   ]);
 });
 
@@ -28,6 +28,7 @@ describe('pasting a copy back', () => {
     `${LEMONADE} (Noor)`,
     '☐ Lemonade — Noor',
     '✅ Lemonade — Noor ✓',
+    `${LEMONADE} Noor ✓`,
     '☐ Lemonade (Noor) — still needed',
   ])('finds the name in %s', (line) => {
     const { outcomes, asks } = paste(copy.replace(LEMONADE, line), seenBy('Maya', items));
@@ -57,6 +58,33 @@ describe('pasting a copy back', () => {
     expect(paste(copy.replace(LEMONADE, `${LEMONADE} Noor`), now)).toMatchObject({
       details: ['Not on the list now'],
       additions: [],
+    });
+  });
+
+  describe('after the list has changed', () => {
+    const released = seenBy('Maya', [listed('Pie', { section: 'Food' }), ice, lemonade]);
+
+    it.each(['☑ Lemonade — Noor ✓', `${LEMONADE} Noor ✓`])('tells %s from a released claim', (line) => {
+      const { outcomes, asks } = paste(copy.replace(LEMONADE, line), released);
+      expect(outcomes).toHaveLength(1);
+      expect(asks).toMatchObject([{ item: lemonade, userId: 'Noor' }]);
+    });
+
+    it('takes several added ticks when no claim was released', () => {
+      const edited = copy.replace(LEMONADE, '☑ Lemonade — Noor ✓').replace('bag) ✓,', 'bag) ✓, Gran ✓,');
+      expect(paste(edited, seenBy('Maya', [...items, listed('Figs')]))).toMatchObject({
+        asks: [{ item: lemonade, userId: 'Noor' }],
+        claims: [{ item: ice, userId: 'Gran' }],
+      });
+    });
+
+    it('offers, but does not apply, a tick that the mark cannot vouch for', () => {
+      const withoutMark = copy.replace(/\(list .*\)/, '');
+      expect(paste(withoutMark, released)).toMatchObject({
+        details: ['Noor may have dropped this since the copy'],
+        asks: [],
+      });
+      expect(paste(withoutMark, released, 'add').asks).toMatchObject([{ userId: 'Noor' }]);
     });
   });
 
@@ -100,7 +128,7 @@ describe('pasting a copy back', () => {
       '2',
       'x',
       'still needed',
-      '(list abc-1-abcde)',
+      '(list abc-1-abcde-abcd)',
       'Bring list: ',
     );
     const words = fc

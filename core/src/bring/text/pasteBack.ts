@@ -10,9 +10,11 @@ import {
   namesById,
   TITLE_START,
   VERSION_MARK,
+  type TickedName,
 } from './copyText';
 import { bringerOf, draftItem, findGuestIn, previewRow, rowOfLine } from './drafts';
 import type { FindGuest } from './mentions';
+import { tickOrigins, type TickOrigin } from './ownTicks';
 import { readLines } from './readLines';
 import type { ListContext, PreviewRow } from './types';
 
@@ -30,6 +32,10 @@ function byLabel(items: readonly BringItem[]): Map<string, BringItem[]> {
     listed.set(key, [...(listed.get(key) ?? []), item]);
   }
   return listed;
+}
+
+function ticksOf({ label, ticked }: CopiedLine): TickedName[] {
+  return ticked.map((entry) => ({ label, entry }));
 }
 
 /** Someone may have put their name straight after the label: "Lemonade (Jo) — still needed". */
@@ -71,6 +77,28 @@ export function readPastedBack(
   const boxedLines = lines.map(readCopiedLine).filter((copied) => copied?.hasBox).length;
   const hasImitations = mark !== null && boxedLines > Number(mark[2]);
   const titleAt = lines.findIndex((line) => line.includes(TITLE_START));
+  const isOpening = (line: string, index: number): boolean =>
+    line === INVITATION || (index === titleAt && !line.startsWith('☐'));
+  const withoutMark = (line: string, index: number): string =>
+    index === markAt ? line.replace(VERSION_MARK, '').trim() : line;
+  const copiedLines = lines.map((line, index) => {
+    const shaped = isOpening(line, index) ? null : readCopiedLine(withoutMark(line, index));
+    return shaped && withNameMoved(shaped, isListed, findGuest);
+  });
+
+  const isStanding = ({ label, entry }: TickedName): boolean =>
+    (listed.get(fold(label)) ?? []).some((item) => claimEntries(item, names).includes(entry));
+  const ticks = copiedLines.flatMap((copied) => (copied ? ticksOf(copied) : []));
+  const originOf = isUnchanged
+    ? (): TickOrigin => 'added'
+    : tickOrigins(
+        ticks.filter(isStanding),
+        ticks.filter((tick) => !isStanding(tick)),
+        mark ? parseInt(mark[4] ?? '', 36) : null,
+      );
+  const ticked = (copied: CopiedLine, origin: TickOrigin): string[] =>
+    ticksOf(copied).flatMap((tick) => (!isStanding(tick) && originOf(tick) === origin ? tick.entry : []));
+
   const seen = new Map<string, number>();
   const rows: PreviewRow[] = [];
   let section: string | null = null;
@@ -91,25 +119,31 @@ export function readPastedBack(
     seen.set(key, occurrence + 1);
     const item = namesakes[occurrence] ?? namesakes[0];
     if (!item) return;
-    // Once the list has moved on, a ticked name may be a claim that was released, so it is never read.
-    const claimed = new Set(namesakes.flatMap((namesake) => claimEntries(namesake, names)));
-    const added = [
-      ...copied.written,
-      ...(isUnchanged ? copied.ticked.filter((entry) => !claimed.has(entry)) : []),
+    const groups = [
+      { entries: [...copied.written, ...ticked(copied, 'added')], doubt: null },
+      { entries: ticked(copied, 'unsure'), doubt: 'may have dropped this since the copy' },
     ];
-    for (const { mention, quantity, note } of added.flatMap((entry) => readVolunteers(entry, findGuest))) {
-      const amount = { quantity: quantity ?? Math.max(1, oneTapQuantity(item)), unit: item.unit };
-      const draft = draftItem(item.label, { ...amount, section: item.section, note });
-      rows.push(
-        previewRow(rows.length, draft, { source, bringer: bringerOf(mention, context), itemId: item.id }),
-      );
+    for (const { entries, doubt } of groups) {
+      for (const { mention, quantity, note } of entries.flatMap((entry) =>
+        readVolunteers(entry, findGuest),
+      )) {
+        const amount = { quantity: quantity ?? Math.max(1, oneTapQuantity(item)), unit: item.unit };
+        rows.push(
+          previewRow(rows.length, draftItem(item.label, { ...amount, section: item.section, note }), {
+            source,
+            bringer: bringerOf(mention, context),
+            itemId: item.id,
+            doubt: doubt && `${mention.typed} ${doubt}`,
+          }),
+        );
+      }
     }
   }
 
   /** A copied line whose label is not on the list: deleted since, from another event, or someone's imitation. */
   function addUnlisted(copied: CopiedLine, source: string): void {
     const isNew = isUnchanged || !isThisList;
-    const entries = [...copied.written, ...(isUnchanged ? copied.ticked : [])];
+    const entries = [...copied.written, ...ticked(copied, 'added')];
     const [volunteer] = isThisList ? entries.flatMap((entry) => readVolunteers(entry, findGuest)) : [];
     if (!isNew && !volunteer && !hasImitations) return;
     rows.push(
@@ -122,10 +156,9 @@ export function readPastedBack(
   }
 
   for (const [index, whole] of lines.entries()) {
-    if (whole === INVITATION || (index === titleAt && !whole.startsWith('☐'))) continue;
-    const line = index === markAt ? whole.replace(VERSION_MARK, '').trim() : whole;
-    const shaped = readCopiedLine(line);
-    const copied = shaped && withNameMoved(shaped, isListed, findGuest);
+    if (isOpening(whole, index)) continue;
+    const line = withoutMark(whole, index);
+    const copied = copiedLines[index];
     const isCopied = copied && (copied.hasBox || copied.hasOurWords || isListed(copied.label));
     const isHeading = !isCopied && line.endsWith(':');
     if (isCopied || isHeading || index === markAt) readNewLines();

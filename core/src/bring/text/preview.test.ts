@@ -10,9 +10,9 @@ const host = seenBy('Maya');
 
 describe('the preview', () => {
   it('shows the line that a row was read from, and can restore it', () => {
-    const { outcomes, details } = paste('- 9 Lives\n- pie', host);
-    expect(details).toEqual(['from “9 Lives”', 'as typed']);
-    expect(restoredRow(outcomes[0].row).item).toMatchObject({ label: '9 Lives', quantity: 1 });
+    const { outcomes, details } = paste('- 9 lives\n- pie', host);
+    expect(details).toEqual(['from “9 lives”', 'as typed']);
+    expect(restoredRow(outcomes[0].row).item).toMatchObject({ label: '9 lives', quantity: 1 });
   });
 
   it('flags an over-long line and never cuts it', () => {

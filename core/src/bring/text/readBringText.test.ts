@@ -19,6 +19,10 @@ describe('a count', () => {
     ['6 apples', 'apples', 6],
     ['4 cans of tomatoes', 'tomatoes', 4, 'cans'],
     ['1 jar pickles', 'pickles', 1, 'jar'],
+    ['4 Chairs', 'Chairs', 4],
+    ['2 Bluetooth speakers', 'Bluetooth speakers', 2],
+    ['4 Stühle', 'Stühle', 4],
+    ['24 Coronas', 'Coronas', 24],
     ['3 can openers', 'can openers', 3],
     ['3 bean bags', 'bean bags', 3],
     ['2 bags for rubbish', 'bags for rubbish', 2],
@@ -48,7 +52,7 @@ describe('a count', () => {
     `juice 0,75 l|1/2 melon|2 litres of milk|2 cups flour|flour: 2 kg|牛肉500克|2 or 3 salads|chairs 4-6|Mario Kart 8
     |WD-40|1664 beer|5 spice powder|three bean salad|tres leches cake|2 man tent|3x3 gazebo|tarp 3 x 4|12 pack of cola
     |beer 6 pack|ball size 5|20 euros cash|12 June cake|meet at 18:30|2 beers each|2 pizzas and 3 salads|1 000 straws
-    |One Night Werewolf|<b>pie</b>`
+    |3 Musketeers|3 Musketeers bars|5 Alive|6 Nimmt!|One Night Werewolf|<b>pie</b>`
       .split('|')
       .map((line) => line.trim()),
   )('is not guessed in %s', (text) => {

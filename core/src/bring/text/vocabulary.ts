@@ -60,6 +60,19 @@ export const NAME_PARTS = wordSet(`
   layer layered bean cheese spice grain seed meat berry fruit milk leches formaggi fromages quesos épices
   alarm ingredient island burner ring wheel pin port gang pole door step card ball iron wood hole`);
 
+/** Everyday things. With one of these, a small number before a capital is a count and not part of a title. */
+export const COUNTED_THINGS = wordSet(`
+  apples avocados bagels baguettes balloons balls bananas batteries beers benches biscuits blankets brownies
+  buns burgers cables cakes candles carrots chairs chargers chickens chips ciders cokes colas cookies coolers
+  crisps croissants cucumbers cupcakes cups cushions decorations desserts dips dishes dogs donuts doughnuts
+  drinks eggs flashlights forks games glasses hammocks hats hotdogs juices knives lamps lanterns lemons
+  lighters lights limes mains maps mats mattresses melons muffins mugs napkins onions oranges pans peppers pies
+  pillows pizzas plates potatoes prizes quiches ropes salads sandwiches sausages sides skewers snacks sodas
+  speakers spoons steaks stools stoves tables tablecloths tarps tents tomatoes torches tortillas towels
+  umbrellas waters watermelons wines wraps
+  pizza salad cake pie baguette beer wine cola tent chair table
+  eier teller becher gabeln messer decken zelte tische kuchen salate pizzen brote bier zitronen tomaten gurken`);
+
 /** A number after one of these says how big or when, and not how many. */
 export const NOT_COUNTED = wordSet(`
   for of or to at by about around approx min max serves feeds size sizes no number nr spf factor age ages
