@@ -81,3 +81,9 @@ export function yetToAnswer<Who extends { userId: string }>(
     .map(({ votes }) => new Set(votes.map(({ userId }) => userId)));
   return people.filter(({ userId }) => voters.some((answered) => !answered.has(userId)));
 }
+
+/** Why a time cannot join a plan's other times, if it cannot. */
+export function newSlotProblem(slot: Span, others: readonly Span[], now: number): string | null {
+  if (hasEnded(slot, now)) return 'That time has already passed';
+  return others.some((other) => isSameSpan(other, slot)) ? 'That time is already proposed' : null;
+}

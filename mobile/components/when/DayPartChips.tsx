@@ -1,10 +1,8 @@
-import type { WallSpan } from '@social-plans/core';
+import type { Hours } from '@social-plans/core/slotDrafts';
 import { DAY_PARTS } from '@social-plans/core/timeInput';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-
-export type Hours = Pick<WallSpan, 'start' | 'end'>;
 
 export function DayPartChips({ value, onChange }: { value: Hours; onChange(hours: Hours): void }): ReactNode {
   return (

@@ -1,0 +1,62 @@
+import { dayText, spanText } from '@social-plans/core';
+import type { Plan, PlanSlot } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useClient } from '@/hooks/useClient';
+import { finalizePlan, slotInput } from '@/store/features/plans';
+import { viewerZone } from '@/utils/viewerZone';
+import { tallyText } from './planWording';
+
+interface Props {
+  plan: Plan;
+  /** The times that are still ahead. */
+  slots: PlanSlot[];
+  suggested: PlanSlot;
+  onClose(): void;
+}
+
+export function FinalizeSheet({ plan, slots, suggested, onClose }: Props): ReactNode {
+  const { submit } = useClient();
+  // Held from the opening, so that a vote coming in cannot change the choice under my thumb.
+  const [chosenId, setChosenId] = useState(suggested.id);
+  const chosen = slots.find(({ id }) => id === chosenId) ?? suggested;
+  return (
+    <ConfirmSheet
+      title="Pick the time"
+      caption="Voting closes, and the votes on this time become everyone's answers to the event."
+      confirmLabel={`Set ${dayText(chosen.startsAt, viewerZone)}`}
+      onConfirm={() => void submit(finalizePlan, slotInput(plan, chosen))}
+      onClose={onClose}
+    >
+      <View role="radiogroup" aria-label="Times">
+        {slots.map((slot) => (
+          <Tap
+            key={slot.id}
+            role="radio"
+            aria-checked={slot === chosen}
+            onPress={() => setChosenId(slot.id)}
+            style={styles.choice}
+          >
+            <View style={styles.words}>
+              <Txt variant="row">{spanText(slot, viewerZone)}</Txt>
+              <Txt variant="meta" tone="muted">
+                {tallyText(plan, slot)}
+              </Txt>
+            </View>
+            <Icon name={slot === chosen ? 'radio-button-on' : 'radio-button-off'} size={26} />
+          </Tap>
+        ))}
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: space.tight },
+  words: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { spanText, type Span } from '@social-plans/core';
+import { hasEnded, slotsProblem } from '@social-plans/core/plans';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Field } from '@/components/ui/Field';
+import { FormPage } from '@/components/ui/FormPage';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+import { proposePlan } from '@/store/features/plans';
+import { newId } from '@/utils/newId';
+import { viewerZone } from '@/utils/viewerZone';
+import { InviteeChoice } from './InviteeChoice';
+import { SlotDrafts } from './SlotDrafts';
+import { usePlanFields } from './usePlanFields';
+
+function timesProblem(slots: Span[]): string | null {
+  const over = slots.find((slot) => hasEnded(slot, Date.now()));
+  return over ? `${spanText(over, viewerZone)} has already passed` : slotsProblem(slots);
+}
+
+export function NewPlanForm(): ReactNode {
+  const { submit } = useClient();
+  const { id: userId, displayName, photoUrl } = useMe();
+  const { form, picker, invitees, dirty } = usePlanFields();
+  const [slots, setSlots] = useState<Span[]>([]);
+  const [tried, setTried] = useState(false);
+
+  function propose(): boolean {
+    setTried(true);
+    const words = form.check();
+    if (!words || timesProblem(slots)) return false;
+    const planId = newId();
+    void submit(proposePlan, {
+      ...words,
+      planId,
+      timeZone: viewerZone,
+      organizer: { userId, displayName, photoUrl },
+      invitees,
+      slots: slots.map((slot) => ({ ...slot, id: newId() })),
+    });
+    router.replace(`/plan/${planId}`);
+    return true;
+  }
+
+  return (
+    <FormPage
+      title="New plan"
+      submitLabel="Start the vote"
+      dirty={dirty || slots.length > 0}
+      // The title may have scrolled out of sight, so its problem shows here too.
+      error={tried ? (timesProblem(slots) ?? form.field('title').error) : null}
+      onSubmit={propose}
+    >
+      <Field label="Title" placeholder="Board game night" {...form.field('title')} />
+      <InviteeChoice label="Who's invited?" {...picker} />
+      <SlotDrafts slots={slots} onChange={setSlots} />
+      <Field label="Place (optional)" {...form.field('placeName')} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,98 @@
+import { dayText, hoursText, spanText, type Span } from '@social-plans/core';
+import { bySoonest, hasEnded, MAX_SLOTS, MIN_SLOTS, slotsProblem } from '@social-plans/core/plans';
+import { dayOfSlot, withDaysToggled, withHoursChanged, type Hours } from '@social-plans/core/slotDrafts';
+import { dayAt, USUAL_DAY_PART } from '@social-plans/core/timeInput';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { toast } from '@/components/ui/toast';
+import { Txt } from '@/components/ui/Txt';
+import { DayChips } from '@/components/when/DayChips';
+import { DayPartChips } from '@/components/when/DayPartChips';
+import { space } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { viewerZone } from '@/utils/viewerZone';
+import { SlotSheet } from './SlotSheet';
+
+/** A new plan's times: one tap on a day proposes it, and each can then get hours of its own. */
+export function SlotDrafts({ slots, onChange }: { slots: Span[]; onChange(slots: Span[]): void }): ReactNode {
+  const now = useNow();
+  const [hours, setHours] = useState<Hours>(USUAL_DAY_PART);
+  const [editing, setEditing] = useState<{ slot: Span | null } | null>(null);
+  const without = (slot: Span | null): Span[] => slots.filter((other) => other !== slot);
+
+  function toggle(days: string[]): void {
+    const next = withDaysToggled(slots, days, hours, viewerZone);
+    if (next.length > MAX_SLOTS) toast(slotsProblem(next)!);
+    else onChange(next);
+  }
+
+  return (
+    <View style={styles.drafts}>
+      <Txt variant="chip">
+        When could it be?{' '}
+        <Txt variant="meta" tone="muted">
+          Pick {MIN_SLOTS} to {MAX_SLOTS}
+        </Txt>
+      </Txt>
+      <DayChips
+        multiple
+        label="Days"
+        today={dayAt(now, viewerZone)}
+        selected={slots.map((slot) => dayOfSlot(slot, viewerZone))}
+        onPick={toggle}
+      />
+      <DayPartChips
+        value={hours}
+        onChange={(next) => {
+          onChange(withHoursChanged(slots, hours, next, viewerZone));
+          setHours(next);
+        }}
+      />
+      <View>
+        {slots.map((slot) => (
+          <ListRow
+            key={slot.startsAt + slot.endsAt}
+            title={dayText(slot.startsAt, viewerZone)}
+            caption={hoursText(slot, viewerZone) + (hasEnded(slot, now) ? ' · Already passed' : '')}
+            tone={hasEnded(slot, now) ? 'alert' : 'ink'}
+          >
+            <IconDisc
+              icon="pencil-outline"
+              ground="field"
+              label={`Change ${spanText(slot, viewerZone)}`}
+              onPress={() => setEditing({ slot })}
+            />
+            <IconDisc
+              icon="close"
+              ground="none"
+              label={`Remove ${spanText(slot, viewerZone)}`}
+              onPress={() => onChange(without(slot))}
+            />
+          </ListRow>
+        ))}
+      </View>
+      {slots.length < MAX_SLOTS && (
+        <Button
+          small
+          kind="secondary"
+          icon="add"
+          label="Add an exact time"
+          onPress={() => setEditing({ slot: null })}
+        />
+      )}
+      {editing && (
+        <SlotSheet
+          slot={editing.slot}
+          others={without(editing.slot)}
+          onSave={(span) => onChange([...without(editing.slot), span].sort(bySoonest))}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ drafts: { gap: space.tight } });

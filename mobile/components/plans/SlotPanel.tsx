@@ -1,0 +1,95 @@
+import { dayText, hoursText, otherZoneText, spanText } from '@social-plans/core';
+import type { Plan, PlanSlot } from '@social-plans/core/contract';
+import { VOTE_VALUES, voteOf } from '@social-plans/core/plans';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { FaceStack } from '@/components/ui/FaceStack';
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Tag } from '@/components/ui/Tag';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { palette, space } from '@/constants/theme';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+import { usePending } from '@/hooks/usePending';
+import { slotInput, voteOnSlot } from '@/store/features/plans';
+import { useAppSelector } from '@/store/hooks';
+import { viewerZone } from '@/utils/viewerZone';
+import { tallyText, VOTE_LABELS, votersOf } from './planWording';
+
+interface Props {
+  plan: Plan;
+  slot: PlanSlot;
+  /** Makes it stand out: "Best so far". */
+  highlight: string | null;
+  over: boolean;
+  locked: boolean;
+  onOpen(): void;
+}
+
+export function SlotPanel({ plan, slot, highlight, over, locked, onOpen }: Props): ReactNode {
+  const { submit } = useClient();
+  const mine = voteOf(slot, useMe().id);
+  const unsent = usePending(voteOnSlot, (vote) => vote.slot.id === slot.id);
+  const offline = useAppSelector(({ connection }) => connection.offline);
+  const when = spanText(slot, viewerZone);
+  const tally = tallyText(plan, slot);
+  const note = [
+    otherZoneText(slot.startsAt, plan.timeZone, viewerZone),
+    unsent && offline && 'Your vote is not sent yet',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Panel role="group" aria-label={when} style={[styles.panel, highlight !== null && styles.outlined]}>
+      <Tap
+        aria-label={[when, highlight, tally, note, 'See who voted'].filter(Boolean).join('. ')}
+        onPress={onOpen}
+        style={styles.summary}
+      >
+        <View style={styles.words}>
+          <Inline wraps>
+            <Txt variant="row">{dayText(slot.startsAt, viewerZone)}</Txt>
+            {highlight ? <Tag accent label={highlight} /> : over && <Tag label="Passed" />}
+          </Inline>
+          <Txt variant="meta" tone="muted">
+            {hoursText(slot, viewerZone)} · {tally}
+          </Txt>
+          {note ? (
+            <Txt variant="meta" tone="muted">
+              {note}
+            </Txt>
+          ) : null}
+        </View>
+        <FaceStack people={votersOf(plan, slot, 'yes')} />
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Tap>
+      {!locked && !over && (
+        <Inline role="radiogroup" aria-label="Your vote">
+          {VOTE_VALUES.map((value) => (
+            <Chip
+              key={value}
+              grow
+              light
+              label={VOTE_LABELS[value]}
+              aria-label={`${VOTE_LABELS[value]} to ${when}`}
+              selected={mine === value}
+              onPress={() => mine !== value && void submit(voteOnSlot, { ...slotInput(plan, slot), value })}
+            />
+          ))}
+        </Inline>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 4, padding: space.gap, borderWidth: 2, borderColor: palette.field },
+  outlined: { borderColor: palette.ink },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,26 @@
+import { inWords } from '@social-plans/core';
+import type { Plan } from '@social-plans/core/contract';
+import { yetToAnswer } from '@social-plans/core/plans';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FaceStack } from '@/components/ui/FaceStack';
+import { Inline } from '@/components/ui/Inline';
+import { Txt } from '@/components/ui/Txt';
+import { useMe } from '@/hooks/useMe';
+
+export function WaitingOn({ plan, now }: { plan: Plan; now: number }): ReactNode {
+  const me = useMe();
+  const others = yetToAnswer(plan.people, plan.slots, now).filter(({ userId }) => userId !== me.id);
+  if (others.length === 0) return null;
+  return (
+    <Inline>
+      <FaceStack people={others} />
+      <Txt variant="meta" tone="muted" style={styles.names}>
+        {inWords(others.map(({ displayName }) => displayName))} {others.length === 1 ? "hasn't" : "haven't"}{' '}
+        answered
+      </Txt>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ names: { flex: 1 } });

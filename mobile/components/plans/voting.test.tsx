@@ -1,0 +1,61 @@
+import { spanText } from '@social-plans/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { befriend, evening, member, openApp } from '@/testing/app';
+import { viewerZone } from '@/utils/viewerZone';
+
+async function gameNight() {
+  const [maya, sam] = [await member('Maya'), await member('Sam')];
+  await befriend(maya, sam);
+  const plan = await maya.post('/plans', {
+    title: 'Board game night',
+    timeZone: viewerZone,
+    inviteeIds: [sam.id],
+    slots: [evening(3), evening(4), evening(5)],
+  });
+  return { maya, sam, plan, path: `/plan/${plan.id}` };
+}
+
+const choice = (answer, slot) => ({ name: `${answer} to ${spanText(slot, viewerZone)}` });
+
+test("my vote reaches the server, and a friend's shows without a refresh", async () => {
+  const { maya, sam, plan, path } = await gameNight();
+  const second = plan.slots[1];
+  await openApp(sam, path);
+
+  fireEvent.press(await screen.findByRole('radio', choice('Maybe', second)));
+  fireEvent.press(screen.getByRole('radio', choice('Yes', second)));
+  expect(await screen.findByRole('radio', { ...choice('Yes', second), checked: true })).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect((await maya.get(`/plans/${plan.id}`)).slots[1].votes).toEqual([{ userId: sam.id, value: 'yes' }]),
+  );
+
+  await maya.put('/votes', { slotId: second.id, value: 'yes' });
+  expect(await screen.findByText(/2 yes/)).toBeOnTheScreen();
+  expect(screen.getByText('Best so far')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Finalize/ })).toBeNull();
+});
+
+test('a finalized plan takes no votes and offers its event', async () => {
+  const { maya, sam, plan, path } = await gameNight();
+  await maya.post(`/plans/${plan.id}/finalize`, { slotId: plan.slots[1].id });
+  await openApp(sam, path);
+  expect(await screen.findByRole('button', { name: 'Open the event' })).toBeOnTheScreen();
+  expect(screen.getByText('Picked')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('a plan needs two times, and the form keeps what was typed until it has them', async () => {
+  const maya = await member('Maya');
+  await openApp(maya, '/plan/new');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Picnic');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Tomorrow' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start the vote' }));
+  expect(await screen.findByText('A plan needs at least 2 times to choose from')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getAllByRole('checkbox').at(-1));
+  fireEvent.press(screen.getByRole('button', { name: 'Start the vote' }));
+  expect(await screen.findByRole('button', { name: 'Finalize a time' })).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect((await maya.get('/plans')).plans).toMatchObject([{ title: 'Picnic', slots: [{}, {}] }]),
+  );
+});
