@@ -44,24 +44,18 @@ export async function startServer(
     throw explainListenFailure(error, settings);
   });
   const stopJobs = scheduleJobs(services, app.log);
-  return {
-    url,
-    app,
-    services,
-    async stop() {
-      await Promise.all([app.close(), stopJobs()]);
-      await database.close();
-    },
-  };
+  // Ctrl-C can arrive twice: from the terminal, and passed on by npm.
+  let stopping: Promise<void> | undefined;
+  const stop = (): Promise<void> =>
+    (stopping ??= Promise.all([app.close(), stopJobs()]).then(() => database.close()));
+  return { url, app, services, stop };
 }
 
 /** Starts the server for a command: prints its address, and stops it on Ctrl-C. */
 export async function serveUntilStopped(settings: Settings): Promise<RunningServer> {
   const server = await startServer(settings);
   console.log(`Social Plans is running at ${server.services.publicUrl()}/app`);
-  let stopping: Promise<void> | undefined;
-  // Ctrl-C can arrive twice: from the terminal, and passed on by npm.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= server.stop()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop());
   return server;
 }
 
