@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { HomeFeed } from '@/components/home/HomeFeed';
 import { HomeHeader } from '@/components/shell/HomeHeader';
 import { Page } from '@/components/ui/Page';
 
@@ -6,6 +7,7 @@ export default function HomePage(): ReactNode {
   return (
     <Page>
       <HomeHeader />
+      <HomeFeed />
     </Page>
   );
 }

@@ -1,10 +1,11 @@
-import { plural } from '@social-plans/core';
+import { bringProgress } from '@social-plans/core';
 import type { EventDetail } from '@social-plans/core/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useRead } from '@/hooks/useRead';
 import { bringListRead } from '@/store/features/bring';
+import { listPrompt } from './eventWords';
 import { useFirstAnswer } from './useAnswer';
 
 /** The one thing to do next: answer, and after that the bring list. */
@@ -21,11 +22,9 @@ export function NextStep({ event }: { event: EventDetail }): ReactNode {
       />
     );
   }
-  const needed = list?.items.filter(({ remaining }) => remaining > 0).length ?? 0;
-  const otherwise = list?.items.length === 0 ? 'Start the bring list' : 'See the bring list';
   return (
     <Button
-      label={needed > 0 ? `${plural(needed, 'thing')} still needed` : otherwise}
+      label={listPrompt(bringProgress(list?.items ?? []))}
       onPress={() => router.setParams({ tab: 'bring' })}
     />
   );

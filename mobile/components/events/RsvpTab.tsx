@@ -12,6 +12,7 @@ import { AnswerForm } from './AnswerForm';
 import { ClosedNote } from './ClosedNote';
 import { GuestRow } from './GuestRow';
 import { GuestSheet } from './GuestSheet';
+import { InviteFriends } from './InviteFriends';
 import { ANSWER_LABELS } from './eventWords';
 
 /** The guests by answer, each group under its heading. */
@@ -52,6 +53,7 @@ export function RsvpTab({ event }: { event: EventDetail }): ReactNode {
                 <AnswerForm event={event} guest={mine} />
               </>
             )}
+            {upcoming && event.canManage && <InviteFriends event={event} />}
             <AddGuestByName event={event} />
           </View>
         }

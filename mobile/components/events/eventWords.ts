@@ -1,4 +1,11 @@
-import { eventState, momentText, type Diet, type EventState, type RsvpValue } from '@social-plans/core';
+import {
+  eventState,
+  momentText,
+  plural,
+  type Diet,
+  type EventState,
+  type RsvpValue,
+} from '@social-plans/core';
 import { DIET_LABELS } from '@social-plans/core/bring/diets';
 import type { EventBasics } from '@social-plans/core/contract';
 import type { Author } from '@/components/ui/AuthorPill';
@@ -26,4 +33,10 @@ export function dietsText(diets: readonly Diet[] = []): string {
 /** The state by this device's clock, since a stored answer may be days old. */
 export function presentState({ state, endsAt }: EventBasics, now: number): EventState {
   return state === 'upcoming' ? eventState(false, endsAt, now) : state;
+}
+
+/** The words on a button that leads to the bring list. */
+export function listPrompt({ total, covered }: { total: number; covered: number }): string {
+  if (covered < total) return `${plural(total - covered, 'thing')} still needed`;
+  return total === 0 ? 'Open the bring list' : 'Everything is covered';
 }

@@ -1,0 +1,1 @@
+export { NewEventForm as default } from '@/components/events/NewEventForm';

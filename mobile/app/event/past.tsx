@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { PastEvents } from '@/components/events/PastEvents';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+
+export default function PastEventsPage(): ReactNode {
+  return (
+    <Page>
+      <PageHeader back title="Past events" />
+      <PastEvents />
+    </Page>
+  );
+}

@@ -1,0 +1,86 @@
+import { descriptionRule, isoSpan, placeRule, spanProblem, titleRule, type Span } from '@social-plans/core';
+import { hasEnded, isSameSpan } from '@social-plans/core/plans';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Field } from '@/components/ui/Field';
+import { FormPage } from '@/components/ui/FormPage';
+import { Txt } from '@/components/ui/Txt';
+import { SpanPicker } from '@/components/when/SpanPicker';
+import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
+import type { EventFields } from '@/store/features/events';
+
+const RULES = { title: titleRule, placeName: placeRule, description: descriptionRule };
+
+interface Props {
+  heading: string;
+  submitLabel: string;
+  timeZone: string;
+  initial?: EventFields;
+  /** Something among the children has changed. */
+  dirty?: boolean;
+  onSave(fields: EventFields): void;
+  children?: ReactNode;
+}
+
+function whenProblem(span: Span | null, now: number): string | null {
+  if (!span) return 'Pick a day and a time';
+  return spanProblem(span) ?? (hasEnded(span, now) ? 'That time has already passed' : null);
+}
+
+export function EventForm({
+  heading,
+  submitLabel,
+  timeZone,
+  initial,
+  dirty,
+  onSave,
+  children,
+}: Props): ReactNode {
+  const form = useForm(RULES, initial);
+  const now = useNow();
+  const [span, setSpan] = useState<Span | null>(initial ? isoSpan(initial) : null);
+  const [pickerProblem, setPickerProblem] = useState<string | null>(null);
+  const [tried, setTried] = useState(false);
+  const moved = span !== null && !(initial && isSameSpan(span, initial));
+  const problem = whenProblem(span, now);
+  const refused =
+    form.field('title').error ?? form.field('placeName').error ?? form.field('description').error;
+
+  function save(): boolean {
+    const typed = form.check();
+    setTried(true);
+    if (!typed || !span || problem || pickerProblem) return false;
+    onSave({
+      ...isoSpan(span),
+      title: typed.title,
+      placeName: typed.placeName || null,
+      description: typed.description || null,
+    });
+    return true;
+  }
+
+  return (
+    <FormPage
+      title={heading}
+      submitLabel={submitLabel}
+      dirty={dirty || form.dirty || moved}
+      // The field at fault may be scrolled out of sight.
+      error={tried && (refused || problem || pickerProblem) ? 'Something above needs a change first' : null}
+      onSubmit={save}
+    >
+      <Field label="Title" placeholder="Garden potluck" {...form.field('title')} />
+      <View style={styles.when}>
+        <Txt variant="chip">When</Txt>
+        <SpanPicker value={span} timeZone={timeZone} onChange={setSpan} onProblem={setPickerProblem} />
+        <ErrorText>{tried && !pickerProblem ? problem : null}</ErrorText>
+      </View>
+      <Field label="Place" placeholder="Optional" {...form.field('placeName')} />
+      <Field label="Description" placeholder="Optional" multiline {...form.field('description')} />
+      {children}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({ when: { gap: 6 } });

@@ -1,0 +1,52 @@
+import { otherZoneText } from '@social-plans/core';
+import type { EventSummary } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { FaceStack } from '@/components/ui/FaceStack';
+import { Inline } from '@/components/ui/Inline';
+import { Tag } from '@/components/ui/Tag';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useMe } from '@/hooks/useMe';
+import { viewerZone } from '@/utils/viewerZone';
+import { AnswerChips } from './AnswerChips';
+import { BringGlance } from './BringGlance';
+import { hostPill } from './eventWords';
+import { useFirstAnswer } from './useAnswer';
+
+const STATE_LABELS = { upcoming: null, past: null, cancelled: 'Cancelled' };
+const MY_ANSWER_LABELS = { going: null, maybe: 'You said maybe', declined: "You can't come" };
+
+export function EventSummaryCard({ event }: { event: EventSummary }): ReactNode {
+  const me = useMe();
+  const answer = useFirstAnswer(event);
+  const { id, title, placeName, myRsvp, state } = event;
+  const upcoming = state === 'upcoming';
+  const note = STATE_LABELS[state] ?? (myRsvp && MY_ANSWER_LABELS[myRsvp]);
+  const elsewhere = upcoming && otherZoneText(event.startsAt, event.timeZone, viewerZone);
+  return (
+    <Card author={hostPill(event, me.id)} corner={<FaceStack people={event.faces} total={event.headcount} />}>
+      <Tap role="link" onPress={() => router.push(`/event/${id}`)} style={styles.summary}>
+        <Txt variant="title" numberOfLines={3}>
+          {title}
+        </Txt>
+        {placeName || note || elsewhere ? (
+          <Inline wraps>
+            {note && <Tag label={note} />}
+            {placeName ? <Tag icon="location-outline" label={placeName} /> : null}
+            {elsewhere ? <Tag icon="globe-outline" label={elsewhere} /> : null}
+          </Inline>
+        ) : null}
+      </Tap>
+      {upcoming && myRsvp === null && (
+        <AnswerChips label={`Your answer to ${title}`} chosen={null} onChoose={answer} />
+      )}
+      {upcoming && (myRsvp === 'going' || myRsvp === 'maybe') && <BringGlance event={event} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: space.tight } });
