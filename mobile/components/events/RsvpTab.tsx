@@ -3,6 +3,7 @@ import type { EventDetail, Guest } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddGuestByName } from '@/components/eventLinks/AddGuestByName';
+import { Inline } from '@/components/ui/Inline';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Txt } from '@/components/ui/Txt';
@@ -53,8 +54,12 @@ export function RsvpTab({ event }: { event: EventDetail }): ReactNode {
                 <AnswerForm event={event} guest={mine} />
               </>
             )}
-            {upcoming && event.canManage && <InviteFriends event={event} />}
-            <AddGuestByName event={event} />
+            {upcoming && event.canManage && (
+              <Inline wraps>
+                <InviteFriends event={event} />
+                <AddGuestByName event={event} />
+              </Inline>
+            )}
           </View>
         }
       />

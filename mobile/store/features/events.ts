@@ -1,8 +1,7 @@
 import { headcountOf, toMillis, type Span, type Topic } from '@social-plans/core';
 import type { Body, EventDetail, EventSummary, Guest, Person } from '@social-plans/core/contract';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
-import { bagRead, bringListRead } from './bring';
-import { listAfterAnswer } from './eventAnswers';
+import { bagRead, bringListRead, newEventPatches, rsvpPatches } from './bring';
 
 export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
 export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });
@@ -34,12 +33,11 @@ function patchSummary(id: string, change: (summary: EventSummary) => void): Patc
 
 /** Shows an event that the server does not have yet: its page, its empty list and its card on Home. */
 export function seedEvent(event: EventDetail): Patch[] {
-  const { id, headcount, guests } = event;
+  const { id, guests } = event;
   const faces = guests.filter(({ rsvp }) => rsvp === 'going');
-  const emptyList = { version: 0, headcount, locked: false, items: [], dietNeeds: [], dropOuts: [] };
   return [
     seed(eventRead, { id }, event),
-    seed(bringListRead, { id }, emptyList),
+    ...newEventPatches(event),
     patch(eventsRead, {}, ({ events }, { when }) => {
       if (when === 'past' || events.some((each) => each.id === id)) return;
       events.push({ ...event, faces, bring: { total: 0, covered: 0, mine: [] } });
@@ -166,7 +164,7 @@ export const answerEvent = defineWrite('POST /events/:id/rsvp', {
         if (isMine) summary.myRsvp = value;
         if (isMine && value === 'declined') summary.bring.mine = [];
       }),
-      ...listAfterAnswer({ eventId: id, userId, value, headcount, isMine }),
+      ...rsvpPatches({ eventId: id, userId, value, headcount }, meId),
     ];
   },
   stale: (input) => [...eventTopics(input.id), ...(input.change.diets ? ['diets'] : [])],
