@@ -23,6 +23,11 @@ function socketToken({ headers }: FastifyRequest): string | undefined {
   return bearerToken(headers) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
 }
 
+/** A personal link opens one event, and must not learn of its guest's others. */
+function mayHear({ onlyEventId }: Viewer, topic: Topic): boolean {
+  return !onlyEventId || topic.endsWith(`:${onlyEventId}`) || topic === 'me';
+}
+
 /** The one socket, at /chat. It tells each user which of their topics changed. */
 export async function serveSockets(app: FastifyInstance, services: Services): Promise<void> {
   const { bus } = services.database;
@@ -33,8 +38,10 @@ export async function serveSockets(app: FastifyInstance, services: Services): Pr
   const unsent = new Map<string, Set<Topic>>();
   function flushHints(): void {
     for (const [userId, topics] of unsent) {
-      const frame = JSON.stringify({ type: 'changed', topics: [...topics] });
-      byUser.get(userId)?.forEach(({ socket }) => socket.send(frame));
+      for (const { socket, viewer } of byUser.get(userId) ?? []) {
+        const visible = [...topics].filter((topic) => mayHear(viewer, topic));
+        if (visible.length > 0) socket.send(JSON.stringify({ type: 'changed', topics: visible }));
+      }
     }
     unsent.clear();
   }
