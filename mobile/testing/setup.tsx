@@ -32,10 +32,11 @@ jest.mock('@gorhom/bottom-sheet', () => {
   const mock = jest.requireActual('@gorhom/bottom-sheet/mock');
   class BottomSheetModal extends mock.BottomSheetModal {
     render() {
+      const { children, footerComponent: Footer } = this.props;
       return (
         <>
-          {this.props.children}
-          <this.props.footerComponent />
+          {children}
+          <Footer />
         </>
       );
     }

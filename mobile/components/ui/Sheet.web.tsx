@@ -18,7 +18,7 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
           </ScrollView>
           <SheetFooter>{footer}</SheetFooter>
         </View>
-        <ToastHost />
+        <ToastHost atTop />
       </View>
     </Modal>
   );

@@ -10,14 +10,19 @@ import { Txt } from './Txt';
 // Above the tab bar and pinned footers.
 const LIFT = 108;
 
-export function ToastHost(): ReactNode {
+/** `atTop` keeps a toast off an open sheet. */
+export function ToastHost({ atTop }: { atTop?: boolean }): ReactNode {
   const host = useId();
   const subscribe = useCallback((listener: () => void) => hostToasts(host, listener), [host]);
   const showing = useSyncExternalStore(subscribe, () => toastFor(host));
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const action = showing?.action;
   return (
-    <View role="status" aria-live="polite" style={[styles.lane, { bottom: bottom + LIFT }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.lane, atTop ? { top: top + space.gap } : { bottom: bottom + LIFT }]}
+    >
       {showing && (
         <Inline style={[styles.toast, !action && styles.passive]}>
           <Txt tone="card" style={styles.text}>
