@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { paperTheme } from '@/constants/paperTheme';
+import { palette } from '@/constants/theme';
 
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
@@ -15,6 +16,8 @@ const IONICON_FOR: Record<string, IconName> = {
   'menu-up': 'chevron-up',
   'menu-down': 'chevron-down',
 };
+// The library fades this colour for the month and the weekdays, and our grey would be too faint then.
+const THEME = { ...paperTheme, colors: { ...paperTheme.colors, onSurfaceVariant: palette.ink } };
 const SETTINGS = { icon: ({ name }: { name: string }) => <Icon name={IONICON_FOR[name]!} /> };
 
 export interface CalendarProps {
@@ -28,7 +31,7 @@ export interface CalendarProps {
 export default function MonthCalendar({ value, earliest, onChange }: CalendarProps): ReactNode {
   return (
     <View style={styles.month}>
-      <PaperProvider theme={paperTheme} settings={SETTINGS}>
+      <PaperProvider theme={THEME} settings={SETTINGS}>
         <Calendar
           mode="single"
           locale={LOCALE}

@@ -3,6 +3,7 @@ import type { Person, Plan, PlanSlot, TalliedPlan } from '@social-plans/core/con
 import { bySoonest, isSameSpan, type VoteValue } from '@social-plans/core/plans';
 import { viewerZone } from '@/utils/viewerZone';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
+import { seedEvent } from './events';
 
 export const plansRead = defineRead('GET /plans', { topics: () => ['plan'], pagedBy: 'plans' });
 export const planRead = defineRead('GET /plans/:id', { topics: ({ id }) => [`plan:${id}`] });
@@ -48,6 +49,10 @@ function patchPlan({ planId }: PlanRef, change: (plan: Plan) => void): Patch[] {
     patch(planRead, { id: planId }, whileOpen),
     patch(plansRead, {}, ({ plans }) => whileOpen(plans.find(({ id }) => id === planId))),
   ];
+}
+
+function leaveList({ planId }: PlanRef): Patch {
+  return patch(plansRead, {}, (list) => void (list.plans = list.plans.filter(({ id }) => id !== planId)));
 }
 
 function replaceSlot(plan: Plan, slotId: string, ...replacement: PlanSlot[]): void {
@@ -182,12 +187,15 @@ export const finalizePlan = defineWrite('POST /plans/:id/finalize', {
   }),
   describe: ({ title }) => `Finalizing ${title}`,
   // Only the server can make the event, so the plan stays open until it has answered.
-  apply: (input, { answer }) =>
-    answer
-      ? patchPlan(input, (plan) =>
-          Object.assign(plan, { state: 'finalized', finalSlotId: input.slot.id, eventId: answer.id }),
-        )
-      : [],
+  apply(input, { answer }) {
+    if (!answer) return [];
+    const outcome: Partial<Plan> = { state: 'finalized', finalSlotId: input.slot.id, eventId: answer.id };
+    return [
+      ...seedEvent(answer),
+      leaveList(input),
+      ...patchPlan(input, (plan) => Object.assign(plan, outcome)),
+    ];
+  },
   stale: (input) => [...stale(input), 'event'],
 });
 
@@ -195,9 +203,6 @@ export const callOffPlan = defineWrite('POST /plans/:id/cancel', {
   name: 'callOffPlan',
   request: ({ planId }: PlanRef) => ({ params: { id: planId } }),
   describe: ({ title }) => `Cancelling ${title}`,
-  apply: (input) => [
-    patch(plansRead, {}, (list) => void (list.plans = list.plans.filter(({ id }) => id !== input.planId))),
-    ...patchPlan(input, (plan) => (plan.state = 'cancelled')),
-  ],
+  apply: (input) => [leaveList(input), ...patchPlan(input, (plan) => (plan.state = 'cancelled'))],
   stale,
 });
