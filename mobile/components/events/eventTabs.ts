@@ -1,5 +1,6 @@
 import type { EventDetail } from '@social-plans/core/contract';
 import type { ComponentType } from 'react';
+import { BringTab } from '@/components/bring/BringTab';
 import { InfoTab } from './InfoTab';
 import { RsvpTab } from './RsvpTab';
 
@@ -14,4 +15,5 @@ interface EventTab {
 export const EVENT_TABS: [EventTab, ...EventTab[]] = [
   { key: 'info', label: 'Info', Content: InfoTab },
   { key: 'rsvp', label: 'RSVP', Content: RsvpTab },
+  { key: 'bring', label: 'Bring list', Content: BringTab },
 ];

@@ -1,0 +1,44 @@
+import type { BringList, EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { EmptyList } from '@/components/listEntry/EmptyList';
+import { QuickAdd } from '@/components/listEntry/QuickAdd';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Scroll } from '@/components/ui/Scroll';
+import { BringItems } from './BringItems';
+import { useBringScope } from './scope';
+import { useOverlays } from './useOverlays';
+
+export function BringBoard({ event, list }: { event: EventDetail; list: BringList }): ReactNode {
+  const [scope, overlay] = useBringScope(event, list.locked);
+  const loaded = useOverlays(overlay);
+  const overlays = loaded && overlay && (
+    <loaded.BringOverlay overlay={overlay} event={event} list={list} scope={scope} />
+  );
+  const takesOver = !scope.locked && (overlay?.kind === 'shareOut' || overlay?.kind === 'reorder');
+  if (overlays && takesOver) return overlays;
+
+  return (
+    <>
+      {list.items.length > 0 ? (
+        <BringItems list={list} scope={scope} />
+      ) : scope.mayAct ? (
+        <Scroll>
+          <EmptyList event={event} list={list} />
+        </Scroll>
+      ) : (
+        <Scroll>
+          <EmptyState
+            icon="basket-outline"
+            text={
+              scope.locked
+                ? 'This event had no bring list.'
+                : 'Nothing is on the list yet. Change your answer to add to it.'
+            }
+          />
+        </Scroll>
+      )}
+      {scope.mayAct && <QuickAdd event={event} list={list} />}
+      {overlays}
+    </>
+  );
+}

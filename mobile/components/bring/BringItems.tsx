@@ -1,0 +1,94 @@
+import { isInBag } from '@social-plans/core/bring/bag';
+import type { BringItem, BringList } from '@social-plans/core/contract';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { space } from '@/constants/theme';
+import { BringProgress } from './BringProgress';
+import { BringRow } from './BringRow';
+import { DietsView } from './DietsView';
+import { DropOutCard } from './DropOutCard';
+import { entryKey, entryType, withSectionLabels, type ListEntry } from './listEntries';
+import { partOf, type BringScope } from './scope';
+
+type Filter = 'all' | 'needed' | 'mine' | 'diets';
+
+const isNeeded = (item: BringItem): boolean => item.remaining > 0;
+
+export function BringItems({ list, scope }: { list: BringList; scope: BringScope }): ReactNode {
+  const [filter, setFilter] = useState<Filter>('all');
+  // What I claim under "Still needed" stays put, or the next Claim would slide under my finger.
+  const [neededBefore, setNeededBefore] = useState<Set<string>>();
+  const { items } = list;
+  const needed = items.filter(isNeeded);
+  const mine = items.filter((item) => isInBag(item, scope.meId, scope.myRsvp));
+  const staysNeeded = (item: BringItem): boolean =>
+    isNeeded(item) || Boolean(neededBefore?.has(item.id) && partOf(item.claims, scope.meId));
+  const shown = filter === 'needed' ? items.filter(staysNeeded) : { all: items, mine, diets: [] }[filter];
+  const [dropOut] = list.dropOuts;
+
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: ListEntry }) =>
+      typeof entry === 'string' ? (
+        <SectionLabel>{entry}</SectionLabel>
+      ) : (
+        <BringRow item={entry} scope={scope} />
+      ),
+    [scope],
+  );
+
+  const chip = (key: Filter, label: string, count = 0): ReactNode => (
+    <Chip
+      label={count > 0 ? `${label} ${count}` : label}
+      icon={key === 'diets' ? 'leaf-outline' : undefined}
+      selected={filter === key}
+      onPress={() => {
+        setFilter(key);
+        setNeededBefore(new Set(needed.map(({ id }) => id)));
+      }}
+    />
+  );
+
+  return (
+    <List
+      data={withSectionLabels(shown)}
+      renderItem={renderEntry}
+      keyExtractor={entryKey}
+      getItemType={entryType}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <BringProgress list={list} scope={scope} />
+          {dropOut && scope.mayAct && <DropOutCard dropOut={dropOut} items={items} scope={scope} />}
+          <ChipRow scrolls role="radiogroup" label="Show">
+            {chip('all', 'All')}
+            {chip('needed', 'Still needed', needed.length)}
+            {chip('mine', 'Mine', mine.length)}
+            {chip('diets', 'Diets')}
+          </ChipRow>
+        </View>
+      }
+      ListEmptyComponent={
+        filter === 'diets' ? (
+          <DietsView list={list} scope={scope} />
+        ) : filter === 'mine' ? (
+          <EmptyState
+            icon="basket-outline"
+            text={
+              scope.mayAct
+                ? 'Nothing is yours yet. Claim something under All.'
+                : 'Nothing on this list is yours.'
+            }
+          />
+        ) : (
+          <EmptyState icon="checkmark-circle-outline" text="Everything is covered." />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.tight } });

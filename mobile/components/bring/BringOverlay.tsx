@@ -1,0 +1,48 @@
+// Everything beyond the list itself. It is reached through one import(), in useOverlays.
+import type { BringList, EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { AskSheet } from './AskSheet';
+import { EditItemSheet } from './EditItemSheet';
+import { ItemSheet } from './ItemSheet';
+import { OptionsSheet } from './OptionsSheet';
+import { ReorderView } from './ReorderView';
+import type { BringScope, Overlay } from './scope';
+import { ShareOutView } from './ShareOutView';
+
+interface Props {
+  overlay: Overlay;
+  event: EventDetail;
+  list: BringList;
+  scope: BringScope;
+}
+
+export function BringOverlay({ overlay, event, list, scope }: Props): ReactNode {
+  const { items } = list;
+  if (overlay.kind === 'options') return <OptionsSheet event={event} list={list} scope={scope} />;
+  const item = 'itemId' in overlay ? items.find(({ id }) => id === overlay.itemId) : undefined;
+  if (overlay.kind === 'item') {
+    const { forId = scope.meId, draft } = overlay;
+    return (
+      item && (
+        <ItemSheet
+          key={`${item.id} ${forId}`}
+          item={item}
+          needs={list.dietNeeds}
+          userId={forId}
+          draft={draft}
+          scope={scope}
+        />
+      )
+    );
+  }
+  if (scope.locked) return null;
+  if (overlay.kind === 'edit')
+    return item && <EditItemSheet item={item} list={list} draft={overlay.draft} scope={scope} />;
+  if (overlay.kind === 'ask')
+    return <AskSheet wanted={overlay.wanted} items={items} scope={scope} onClose={() => scope.show(null)} />;
+  return overlay.kind === 'shareOut' ? (
+    <ShareOutView items={items} scope={scope} />
+  ) : (
+    <ReorderView items={items} scope={scope} />
+  );
+}

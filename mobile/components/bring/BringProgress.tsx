@@ -1,0 +1,65 @@
+import { bringProgress, plural } from '@social-plans/core';
+import type { BringList } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
+import { ProgressLine } from '@/components/ui/ProgressLine';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import type { BringScope } from './scope';
+
+function standingText({ locked, myRsvp }: BringScope): string | null {
+  if (locked) return 'This list is locked, because the event has ended or was cancelled.';
+  if (myRsvp === 'declined') return 'You declined. Change your answer to bring something.';
+  return myRsvp === null ? 'Claiming something marks you as going.' : null;
+}
+
+export function BringProgress({ list, scope }: { list: BringList; scope: BringScope }): ReactNode {
+  const { total, covered } = bringProgress(list.items);
+  const unsure = list.items.flatMap(({ claims }) => claims).filter((claim) => claim.unsure).length;
+  const standing = standingText(scope);
+  return (
+    <View style={styles.block}>
+      <Inline>
+        <Txt variant="row" aria-live="polite" style={styles.words}>
+          {total > 0 ? `${covered} of ${total} covered` : 'Nothing to claim'}
+        </Txt>
+        <Txt tone="muted">{list.headcount} going</Txt>
+        <IconDisc
+          icon="ellipsis-horizontal"
+          label="List options"
+          ground="none"
+          style={styles.options}
+          onPress={() => scope.show({ kind: 'options' })}
+        />
+      </Inline>
+      {total > 0 && <ProgressLine done={covered} total={total} label="Items covered" />}
+      {unsure > 0 && (
+        <Txt variant="meta" tone="muted" style={styles.note}>
+          {plural(unsure, 'claim is', 'claims are')} unsure, from someone who said maybe.
+        </Txt>
+      )}
+      {standing && (
+        <Inline style={styles.note}>
+          <Icon
+            name={scope.locked ? 'lock-closed-outline' : 'information-circle-outline'}
+            size={16}
+            tone="muted"
+          />
+          <Txt variant="meta" tone="muted" style={styles.words}>
+            {standing}
+          </Txt>
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingBottom: 4 },
+  words: { flex: 1 },
+  options: { marginStart: -space.tight, marginEnd: -space.gap },
+  note: { paddingTop: space.tight },
+});

@@ -1,0 +1,71 @@
+import { inWords } from '@social-plans/core';
+import { dietCoverage, dietNeedText, type Dish } from '@social-plans/core/bring/diets';
+import type { BringList } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { nameOf, type BringScope } from './scope';
+
+export function DietsView({ list, scope }: { list: BringList; scope: BringScope }): ReactNode {
+  if (list.dietNeeds.length === 0) {
+    const text = scope.canManage
+      ? 'No guest has given a diet need. They can add one when they answer.'
+      : 'No guest has shared a diet need. The host may know of some.';
+    return <EmptyState icon="leaf-outline" text={text} />;
+  }
+  const named = (dishes: Dish[]): string =>
+    inWords(
+      dishes.map(({ name, userId }) => `${name} (${nameOf(scope, userId)})`),
+      dishes.length,
+    );
+
+  return (
+    <View style={styles.view}>
+      {dietCoverage(list.items, list.dietNeeds).map(({ warns, sections, ...need }) => {
+        const isTagged = sections.length > 0;
+        const worries = warns || !isTagged;
+        return (
+          <Panel key={need.diet}>
+            <Inline>
+              <Icon
+                name={worries ? 'alert-circle-outline' : 'leaf-outline'}
+                tone={worries ? 'alert' : 'progress'}
+              />
+              <Txt role="heading" aria-level={2} variant="row" style={styles.words}>
+                {dietNeedText(need)}
+              </Txt>
+            </Inline>
+            {warns && (
+              <Txt tone={isTagged ? 'alert' : 'ink'}>
+                {isTagged
+                  ? 'These contain nuts:'
+                  : 'No dish is tagged as containing nuts, but any of them may.'}
+              </Txt>
+            )}
+            {!warns && !isTagged && <Txt>No dish is tagged for this yet.</Txt>}
+            {sections.map(({ section, dishes }) => (
+              <View key={section}>
+                {section && (
+                  <Txt variant="label" tone="muted">
+                    {section}
+                  </Txt>
+                )}
+                <Txt>{named(dishes)}</Txt>
+              </View>
+            ))}
+          </Panel>
+        );
+      })}
+      <Txt variant="meta" tone="muted">
+        Tags come from whoever brings the dish. Untagged means unknown, so ask the cook.
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ view: { gap: space.gap, paddingTop: space.gap }, words: { flex: 1 } });

@@ -1,0 +1,150 @@
+import { claimedQuantity, MAX_QUANTITY, neededQuantity } from '@social-plans/core';
+import { countText } from '@social-plans/core/bring/wording';
+import type { BringItem, BringList } from '@social-plans/core/contract';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { toast } from '@/components/ui/toast';
+import { Txt } from '@/components/ui/Txt';
+import { editItem } from '@/store/features/bring';
+import { removeItem } from './actions';
+import { CountField } from './CountField';
+import { countProblem, type CountRange } from './counts';
+import { ItemFields, type ItemForm } from './ItemFields';
+import type { BringScope, ItemDraft } from './scope';
+
+const KINDS = { fixed: 'A count', perPerson: 'Per person', own: "Everyone's own" };
+type Kind = keyof typeof KINDS;
+
+const PER_PERSON: CountRange = { min: 0.5, max: MAX_QUANTITY, step: 0.5 };
+
+interface Props {
+  item: BringItem;
+  list: BringList;
+  draft: ItemDraft | undefined;
+  scope: BringScope;
+}
+
+function kindOf({ everyonesOwn, perPerson }: ItemDraft): Kind {
+  return everyonesOwn ? 'own' : perPerson === null ? 'fixed' : 'perPerson';
+}
+
+/** Only what I changed is sent, so that someone else's edit to another field stands. */
+function changesTo(before: ItemDraft, after: ItemDraft): Partial<ItemDraft> {
+  const isResized =
+    kindOf(after) === 'fixed' && (kindOf(before) !== 'fixed' || after.quantity !== before.quantity);
+  return Object.fromEntries(
+    Object.entries(after).filter(([field, value]) =>
+      field === 'quantity' ? isResized : value !== before[field as keyof ItemDraft],
+    ),
+  );
+}
+
+export function EditItemSheet({ item, list, draft, scope }: Props): ReactNode {
+  const [before] = useState(item);
+  const start = draft ?? before;
+  const [kind, setKind] = useState(kindOf(start));
+  const [quantity, setQuantity] = useState(start.quantity);
+  const [perPerson, setPerPerson] = useState(start.perPerson ?? 1);
+  const form = useRef<ItemForm>(null);
+
+  const claimed = claimedQuantity(item.claims);
+  const fixed: CountRange = {
+    min: Math.max(1, claimed),
+    max: MAX_QUANTITY,
+    step: 1,
+    belowMin:
+      claimed > 0
+        ? `The quantity can't go below the ${countText(claimed, item.unit)} already claimed`
+        : undefined,
+  };
+  const sizing = {
+    quantity,
+    perPerson: kind === 'perPerson' ? perPerson : null,
+    everyonesOwn: kind === 'own',
+  };
+  const problem =
+    kind === 'fixed'
+      ? countProblem(quantity, fixed)
+      : kind === 'perPerson' && countProblem(perPerson, PER_PERSON);
+  const edited = ({ label, unit, section, note }: ItemForm['values']): ItemDraft => ({
+    ...sizing,
+    label,
+    unit: unit || null,
+    section: section || null,
+    note: note || null,
+  });
+
+  function close(): void {
+    scope.show(null);
+    const typed = form.current && edited(form.current.values);
+    if (!typed || Object.keys(changesTo(before, typed)).length === 0) return;
+    toast('Your changes were not saved', {
+      label: 'Go back',
+      onPress: () => scope.show({ kind: 'edit', itemId: item.id, draft: typed }),
+    });
+  }
+
+  function save(): void {
+    const typed = form.current?.check();
+    if (!typed || problem) return;
+    scope.show(null);
+    const changes = changesTo(before, edited(typed));
+    if (Object.keys(changes).length > 0) void scope.submit(editItem, { item, change: changes });
+  }
+
+  function remove(): void {
+    scope.show(null);
+    removeItem(scope, item, list.items.indexOf(item));
+  }
+
+  return (
+    <Sheet
+      title="Edit item"
+      onClose={close}
+      footer={
+        <>
+          <Button grow kind="danger" label="Delete" onPress={remove} />
+          <Button grow label="Save" onPress={save} />
+        </>
+      }
+    >
+      <ItemFields
+        ref={form}
+        initial={start}
+        sections={[...new Set(list.items.flatMap(({ section }) => section ?? []))]}
+      >
+        <ChipRow role="radiogroup" label="Kind">
+          {(Object.keys(KINDS) as Kind[]).map((each) => (
+            <Chip key={each} label={KINDS[each]} selected={each === kind} onPress={() => setKind(each)} />
+          ))}
+        </ChipRow>
+        {kind === 'fixed' && (
+          <CountField label="How many" initial={quantity} range={fixed} onChange={setQuantity} />
+        )}
+        {kind === 'perPerson' && (
+          <CountField
+            label="For each person"
+            initial={perPerson}
+            range={PER_PERSON}
+            onChange={setPerPerson}
+          />
+        )}
+        {kind === 'perPerson' && !problem && (
+          <Txt variant="meta" tone="muted">
+            That makes {neededQuantity(sizing, list.headcount)} with {list.headcount} going, and follows the
+            headcount.
+          </Txt>
+        )}
+        {kind === 'own' && (
+          <Txt variant="meta" tone={claimed > 0 ? 'alert' : 'muted'}>
+            It goes in the bag of every guest who is going.
+            {claimed > 0 ? ' Saving releases the claims on it.' : ''}
+          </Txt>
+        )}
+      </ItemFields>
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { BringList, EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CopyAsTextButton } from '@/components/listEntry/CopyAsTextButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { BringScope } from './scope';
+
+interface Props {
+  event: EventDetail;
+  list: BringList;
+  scope: BringScope;
+}
+
+export function OptionsSheet({ event, list, scope }: Props): ReactNode {
+  const { canManage, mayAct, show } = scope;
+  return (
+    <Sheet title="List options" onClose={() => show(null)}>
+      {canManage && mayAct && (
+        <View>
+          {list.items.some(({ remaining }) => remaining > 0) && (
+            <ListRow
+              icon="people-outline"
+              title="Share out the rest"
+              caption="Split what is still needed among those going"
+              onPress={() => show({ kind: 'shareOut' })}
+            />
+          )}
+          <ListRow
+            last
+            icon="swap-vertical-outline"
+            title="Reorder"
+            caption="Move items and sections, or rename a section"
+            onPress={() => show({ kind: 'reorder' })}
+          />
+        </View>
+      )}
+      <CopyAsTextButton event={event} list={list} />
+    </Sheet>
+  );
+}

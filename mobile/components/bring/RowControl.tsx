@@ -1,0 +1,60 @@
+import { oneTapQuantity } from '@social-plans/core';
+import type { BringItem } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Tick } from '@/components/ui/Tick';
+import { packItem } from '@/store/features/bring';
+import { claimMore } from './actions';
+import { YesOrNo } from './YesOrNo';
+import { partOf, type BringScope } from './scope';
+
+interface Props {
+  item: BringItem;
+  scope: BringScope;
+  unconfirmed: boolean;
+}
+
+/** The one thing that a row offers me. */
+export function RowControl({ item, scope, unconfirmed }: Props): ReactNode {
+  const { meId, mayAct } = scope;
+  const ask = partOf(item.asks, meId);
+  const mine = partOf(item.claims, meId);
+
+  if (item.everyonesOwn) {
+    return (
+      mayAct && (
+        <Tick
+          bare
+          label={`Packed: ${item.label}`}
+          checked={item.packed}
+          onChange={(packed) => void scope.submit(packItem, { item, packed })}
+        />
+      )
+    );
+  }
+  if (ask && mayAct) return <YesOrNo item={item} ask={ask} scope={scope} />;
+  if (mine) {
+    const label = item.quantity > 1 || mine.quantity > 1 ? `You, ${mine.quantity}` : 'You';
+    return (
+      <Button
+        small
+        kind="secondary"
+        icon={unconfirmed ? 'time-outline' : 'checkmark'}
+        label={label}
+        aria-label={`${label}: ${item.label}`}
+        onPress={() => scope.show({ kind: 'item', itemId: item.id })}
+      />
+    );
+  }
+  if (!mayAct || item.remaining === 0) return null;
+  const amount = oneTapQuantity(item);
+  const label = item.quantity > 1 ? `Claim ${amount}` : 'Claim';
+  return (
+    <Button
+      small
+      label={label}
+      aria-label={`${label}: ${item.label}`}
+      onPress={() => claimMore(scope, item, amount)}
+    />
+  );
+}

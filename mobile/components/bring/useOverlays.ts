@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { toast } from '@/components/ui/toast';
+import type * as Overlays from './BringOverlay';
+import type { Overlay } from './scope';
+
+/** Loads the sheets once the list is on screen, not at the first tap, which may come without a signal. */
+export function useOverlays(wanted: Overlay | null): typeof Overlays | undefined {
+  const [loaded, setLoaded] = useState<typeof Overlays>();
+  useEffect(() => {
+    if (loaded) return;
+    import('./BringOverlay').then(
+      setLoaded,
+      () => wanted && toast('That needs a connection the first time. Try again.'),
+    );
+  }, [loaded, wanted]);
+  return loaded;
+}
