@@ -25,7 +25,10 @@ const ANDROID_PERMISSIONS = [
 
 type ManifestTags = { $: Record<string, string> }[];
 interface NativeProjects {
-  ios: { infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: boolean }; UIBackgroundModes?: [] } };
+  ios: {
+    entitlements: object;
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: boolean }; UIBackgroundModes?: [] };
+  };
   android: { manifest: { manifest: Record<'uses-permission' | 'application', ManifestTags> } };
 }
 
@@ -46,6 +49,7 @@ function checkPermissions(): void {
 
   const askedOnIos = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(askedOnIos.sort(), IOS_PERMISSIONS);
+  assert.deepEqual(ios.entitlements, {});
   assert.deepEqual(ios.infoPlist.UIBackgroundModes ?? [], []);
   assert.equal(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 
