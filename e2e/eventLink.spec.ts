@@ -83,7 +83,7 @@ test('a visitor joins by name, and is the same guest at a second event', async (
   await picture(page, 'join-no-name');
   await join(page, potluck, '  Noor ');
 
-  await page.goto(picnic.url);
+  await page.goto(`${picnic.url}).`);
   await expect(page.getByText('Answering as Noor')).toBeVisible();
   await picture(page, 'join-again');
   await button(page, 'Maybe').click();
@@ -157,7 +157,7 @@ test('a guest added by name while offline gets a personal link that works once',
   const maya = await member('Maya');
   const event = await linkedEvent(maya);
   const page = await open(maya, `/event/${event.id}?tab=rsvp`);
-  await button(page, 'Add by name').click();
+  await button(page, 'Add a guest by name').click();
   await page.context().setOffline(true);
   await page.getByLabel("Guest's name").fill('Gran');
   await picture(page, 'add-by-name');
@@ -184,7 +184,7 @@ test('a guest added by name while offline gets a personal link that works once',
   await expect(latecomer.getByText('it has been used')).toBeVisible();
 
   await gran.goto((await linkedEvent(maya, { title: 'Picnic' })).url);
-  await expect(gran.getByRole('note')).toContainText('Joining here ends that');
+  await expect(gran.getByRole('note')).toContainText('signs you out of that one');
   await picture(gran, 'join-warning');
 });
 

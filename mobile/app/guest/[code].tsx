@@ -1,3 +1,4 @@
+import { tidyLinkCode } from '@social-plans/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { InvitationCard } from '@/components/eventLinks/InvitationCard';
@@ -7,7 +8,7 @@ import { useRead } from '@/hooks/useRead';
 import { personalInvitationRead } from '@/store/features/eventLinks';
 
 export default function PersonalLinkPage(): ReactNode {
-  const { code } = useLocalSearchParams<{ code: string }>();
+  const code = tidyLinkCode(useLocalSearchParams<{ code: string }>().code);
   return (
     <LinkPage read={useRead(personalInvitationRead, { code })}>
       {(invitation) => (

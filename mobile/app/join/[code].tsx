@@ -1,3 +1,4 @@
+import { tidyLinkCode } from '@social-plans/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { InvitationCard } from '@/components/eventLinks/InvitationCard';
@@ -7,7 +8,7 @@ import { useRead } from '@/hooks/useRead';
 import { invitationRead } from '@/store/features/eventLinks';
 
 export default function JoinByLinkPage(): ReactNode {
-  const { code } = useLocalSearchParams<{ code: string }>();
+  const code = tidyLinkCode(useLocalSearchParams<{ code: string }>().code);
   const read = useRead(invitationRead, { code });
   const { myPlace, state } = read.data ?? {};
   // The link in the group chat is also how a guest finds the event again.

@@ -14,7 +14,7 @@ export function AddGuestByName({ event }: { event: EventDetail }): ReactNode {
         small
         kind="secondary"
         icon="create-outline"
-        label="Add by name"
+        label="Add a guest by name"
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -1,4 +1,5 @@
 import { momentText } from '@social-plans/core';
+import { bringingText } from '@social-plans/core/bring/bag';
 import type { EventSummary } from '@social-plans/core/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,6 +13,9 @@ export function GuestEventCard({ event }: { event: EventSummary }): ReactNode {
     <Card author={{ person: event.host, caption: momentText(event.startsAt, viewerZone) }}>
       <Txt variant="title">{event.title}</Txt>
       {event.state === 'cancelled' && <Txt tone="alert">Cancelled</Txt>}
+      {event.state === 'upcoming' && event.bring.mine.length > 0 && (
+        <Txt tone="mutedOnPage">{bringingText(event.bring.mine)}</Txt>
+      )}
       <Button
         small
         label="Open"

@@ -16,6 +16,7 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
   const { joinsAs } = invitation;
   const client = useClient();
   const me = useOptionalMe();
+  const replacesGuest = me !== undefined && joinsAs === null;
   const enter = useAdmission();
   const form = useForm({ displayName: displayNameRule });
   // It stays set until the event has opened, since a second tap would make a second guest.
@@ -50,10 +51,10 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
       ) : (
         <Txt tone="muted">Answering as {joinsAs}</Txt>
       )}
-      {me && joinsAs === null && (
+      {replacesGuest && (
         <Txt role="note" variant="meta" tone="muted">
-          This browser opens another event as {me.displayName}, by a personal link. Joining here ends that. To
-          keep both events, make an account first.
+          You are {me.displayName} at another event, by a personal link. Joining this one as a guest signs you
+          out of that one.
         </Txt>
       )}
       <ErrorText>{problem}</ErrorText>
@@ -62,7 +63,7 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
         <Button small grow kind="secondary" label="Maybe" {...answer('maybe')} />
         <Button small grow kind="secondary" label="Can't come" {...answer('declined')} />
       </Inline>
-      <SignInFirst />
+      <SignInFirst create={replacesGuest} />
     </>
   );
 }

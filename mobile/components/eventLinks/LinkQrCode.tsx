@@ -1,6 +1,7 @@
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QRCodeProps } from 'react-native-qrcode-svg';
+import { Spinner } from '@/components/ui/Spinner';
 import { palette } from '@/constants/theme';
 
 const SIZE = 168;
@@ -13,7 +14,7 @@ const QrCode = lazy<ComponentType<QRCodeProps>>(() =>
 export function LinkQrCode({ url }: { url: string }): ReactNode {
   return (
     <View accessible role="img" aria-label="QR code of the link" style={styles.frame}>
-      <Suspense>
+      <Suspense fallback={<Spinner />}>
         <QrCode value={url} size={SIZE} color={palette.ink} />
       </Suspense>
     </View>

@@ -14,7 +14,7 @@ function consequence({ effect, guestName }: PersonalInvitation, myName: string |
   if (effect === 'moves_to_account')
     return `This link is for ${guestName}. If that is you, their answer and what they bring move to your account, ${myName}.`;
   if (effect === 'new_session' && myName)
-    return `This link is for ${guestName}. Opening it signs ${myName} out of this browser and of their events. To keep those, make an account first.`;
+    return `This link is for ${guestName}. Opening it signs ${myName} out of this browser and of their events.`;
   return `This link is for ${guestName}. It works once, so open it in the browser that you will keep using.`;
 }
 
@@ -48,7 +48,7 @@ export function PersonalEntry({
           onPress={redeem}
         />
       )}
-      <SignInFirst />
+      <SignInFirst create={me !== undefined && effect === 'new_session'} />
     </>
   );
 }

@@ -7,17 +7,18 @@ import { typeface } from '@/constants/theme';
 import { useOptionalMe } from '@/hooks/useMe';
 
 /** Leads to sign-in and back to the link. Members see nothing. */
-export function SignInFirst(): ReactNode {
+export function SignInFirst({ create }: { create?: boolean }): ReactNode {
   const next = usePathname();
   if (useOptionalMe()?.kind === 'member') return null;
   return (
     <Tap
       role="link"
       style={styles.link}
-      onPress={() => router.push({ pathname: '/sign-in', params: { next } })}
+      onPress={() => router.push({ pathname: '/sign-in', params: create ? { next, create: '1' } : { next } })}
     >
       <Txt tone="mutedOnPage">
-        Have an account? <Txt style={styles.action}>Sign in</Txt>
+        {create ? 'To keep everything: ' : 'Have an account? '}
+        <Txt style={styles.action}>{create ? 'Make an account' : 'Sign in'}</Txt>
       </Txt>
     </Tap>
   );

@@ -17,11 +17,12 @@ export function createUser(
   { db, now }: Writer,
   kind: 'member' | 'guest',
   displayName: string = 'New member',
+  id: string = randomUUID(),
 ): Promise<User> {
   return db
     .insertInto('users')
     .values({
-      id: randomUUID(),
+      id,
       kind,
       authSubject: randomUUID(),
       displayName,

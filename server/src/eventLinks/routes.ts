@@ -56,9 +56,8 @@ export const eventLinkHandlers: Handler[] = [
       const earlier = await placeOf(ctx, event.id, id);
       if (earlier?.via !== 'name' || earlier.removed) {
         requireUpcoming(event, ctx.now);
-        const user = await createUser(ctx, 'guest', displayName);
         // An id that is somebody's already is refused here, as a duplicate.
-        await ctx.db.updateTable('users').set({ id }).where('id', '=', user.id).execute();
+        await createUser(ctx, 'guest', displayName, id);
         await addGuests(ctx, event.id, [id], 'name');
       }
       return (await describeEventById(ctx, event.id)).guests.find(({ userId }) => userId === id)!;
