@@ -67,7 +67,11 @@ test('Home puts my vote first, and says what I bring and what is needed', async 
   await maya.post('/plans', { title: 'Board game night', inviteeIds: [sam.id], timeZone: 'UTC', slots });
 
   const page = await open(sam);
-  await expect(page.getByRole('main').last()).toContainText(/Board game night.*Garden potluck.*Lake camping/);
+  const top = async (title) => (await page.getByText(title).boundingBox()).y;
+  await expect(async () => {
+    expect(await top('Board game night')).toBeLessThan(await top('Garden potluck'));
+    expect(await top('Garden potluck')).toBeLessThan(await top('Lake camping'));
+  }).toPass();
   await expect(page.getByText("You're bringing 2 bags of ice.")).toBeVisible();
   await picture(page, 'home');
   await button(page, '2 things still needed').click();
@@ -151,4 +155,21 @@ test('the host edits from abroad, removes a guest and cancels', async ({ member,
   await button(guest, 'Back').click();
   await button(guest, 'Past events').click();
   await expect(guest.getByRole('link', { name: 'Garden potluck' })).toContainText('Cancelled');
+});
+
+test('the host answers for a guest without an account, in a list of 500', async ({ member, open }) => {
+  const maya = await member('Maya');
+  const { id } = await hostEvent(maya);
+  const addGuest = (displayName) => maya.post(`/events/${id}/named-guests`, { displayName });
+  await addGuest('Grandma');
+  for (let n = 0; n < 498; n++) await addGuest(`Cousin ${n}`);
+  const page = await open(maya, `/event/${id}?tab=rsvp`, { viewport: { width: 320, height: 640 } });
+  await expect(page.getByText('Yet to answer · 499')).toBeVisible();
+  expect(await page.getByText(/^Cousin/).count()).toBeLessThan(50);
+  await picture(page, 'rsvp-small');
+  await button(page, 'Manage Grandma').click();
+  await answer(page.getByRole('dialog'), 'Going').click();
+  await button(page.getByRole('dialog'), 'Extra guests: more').click();
+  await picture(page, 'rsvp-for-guest');
+  await expect.poll(async () => (await maya.get(`/events/${id}`)).headcount).toBe(3);
 });

@@ -24,7 +24,6 @@ export function BringGlance({ event: { id, bring } }: { event: EventSummary }): 
       {mine.length > 0 && <Txt tone="mutedOnPage">{bringingText(mine)}</Txt>}
       {total > 0 && <ProgressLine done={covered} total={total} label={`${covered} of ${total} covered`} />}
       <Button
-        small
         kind={covered < total ? 'primary' : 'secondary'}
         label={listPrompt({ total, covered })}
         onPress={() => router.push(`/event/${id}?tab=bring`)}

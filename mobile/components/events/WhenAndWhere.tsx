@@ -16,7 +16,7 @@ export function WhenAndWhere({ event }: { event: EventDetail }): ReactNode {
         last
         icon="calendar-outline"
         title={dayText(startsAt, viewerZone)}
-        caption={elsewhere ? `${hours} your time\nStarts at ${elsewhere}` : hours}
+        caption={elsewhere ? `${hours} your time\nStarts ${elsewhere}` : hours}
       />
       {placeName ? <ListRow last icon="location-outline" title={placeName} /> : null}
       <ListRow last icon="person-outline" title={host.displayName} caption="Host" />
