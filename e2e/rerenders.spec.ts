@@ -1,0 +1,38 @@
+import { expect, hostEvent, test } from './support/fixtures';
+
+/** Runs in the page: notes the label of each item whose components React renders, through its DevTools hook. */
+function recordRenderedItems() {
+  const PERFORMED_WORK = 1;
+  window.renderedItems = new Set();
+  function visit(fiber) {
+    if (fiber.flags & PERFORMED_WORK && fiber.memoizedProps?.scope)
+      window.renderedItems.add(fiber.memoizedProps.item?.label);
+    if (fiber.child === fiber.alternate?.child) return;
+    for (let child = fiber.child; child; child = child.sibling) visit(child);
+  }
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: (_id, root) => visit(root.current),
+  };
+}
+
+test('one claim renders no row but its own', async ({ member, open }) => {
+  const maya = await member('Maya');
+  const { id } = await hostEvent(maya);
+  await maya.post(`/events/${id}/bring-items`, {
+    items: ['Ice', 'Cake', 'Cups', 'Limes'].map((label) => ({ label })),
+  });
+  const page = await open(maya, `/event/${id}?tab=bring`);
+  await page.addInitScript(recordRenderedItems);
+  await page.reload({ waitUntil: 'networkidle' });
+  await expect(page.getByText('0 of 4 covered')).toBeVisible();
+
+  await page.evaluate(() => window.renderedItems.clear());
+  const refetched = page.waitForResponse((reply) => reply.url().endsWith('/bring-items'));
+  await page.getByRole('button', { name: /^Claim.*Cake$/ }).click();
+  await refetched;
+  await expect(page.getByText('Not confirmed yet')).toBeHidden();
+  await expect(page.getByText('1 of 4 covered')).toBeVisible();
+  expect(await page.evaluate(() => [...window.renderedItems].filter(Boolean))).toEqual(['Cake']);
+});
