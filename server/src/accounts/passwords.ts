@@ -1,11 +1,14 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
-// One of OWASP's equivalent settings: the one that needs only 16 MiB for each hash under way.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// One of OWASP's equivalent settings. Its 32 MiB go back to the system after each hash; smaller blocks stay allocated.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MOST_BYTES = 2 ** 26;
 
 function derive(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
   return new Promise((resolve, reject) =>
-    scrypt(password, salt, 32, cost, (error, key) => (error ? reject(error) : resolve(key))),
+    scrypt(password, salt, 32, { ...cost, maxmem: MOST_BYTES }, (error, key) =>
+      error ? reject(error) : resolve(key),
+    ),
   );
 }
 
