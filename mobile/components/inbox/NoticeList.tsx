@@ -1,11 +1,13 @@
 import type { Notice } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
+import { AskAnswer } from '@/components/bag/AskAnswer';
 import { standingOf } from '@/components/friends/friendRows';
 import { RequestAnswer } from '@/components/friends/RequestAnswer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
+import { bagRead } from '@/store/features/bring';
 import { friendsRead } from '@/store/features/friends';
 import { NoticeRow } from './NoticeRow';
 import { useNewNotices } from './useNewNotices';
@@ -20,13 +22,15 @@ export function NoticeList({
   const now = useNow();
   const newIds = useNewNotices(notices);
   const friendships = useRead(friendsRead, {}).data?.friendships ?? [];
+  const bagItems = useRead(bagRead, {}).data?.events.flatMap(({ items }) => items) ?? [];
 
   function answerTo({ kind, subjectId }: Notice): ReactNode {
     if (kind === 'friend.requested') {
       const request = friendships.find((each) => each.id === subjectId && standingOf(each) === 'incoming');
       return request && <RequestAnswer request={request} />;
     }
-    return null;
+    const item = kind === 'bring.asked' && bagItems.find(({ id }) => id === subjectId);
+    return item && <AskAnswer item={item} />;
   }
 
   return (
