@@ -1,0 +1,25 @@
+import { expect } from './fixtures';
+
+/** Waits until the app itself, and each of these texts from its reads, are stored in the browser. */
+export async function stored(page, ...texts) {
+  await page.waitForFunction(
+    (wanted) =>
+      navigator.serviceWorker.controller &&
+      wanted.every((text) => JSON.stringify(localStorage).includes(text)),
+    texts,
+  );
+}
+
+export const offlineBanner = (page) => page.getByText('Offline — changes will sync');
+
+/** The signal goes and the app restarts. */
+export async function restartOffline(page) {
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(offlineBanner(page)).toBeVisible();
+}
+
+export async function reconnect(page) {
+  await page.context().setOffline(false);
+  await expect(offlineBanner(page)).toBeHidden();
+}
