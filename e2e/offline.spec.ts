@@ -66,17 +66,18 @@ test("tomorrow's list is there with no signal, though only Home was ever opened"
 test('on a weak signal the stored list shows without waiting, and writes queue', async ({ member, open }) => {
   const { sam, path, listed } = await potluck(member);
   const page = await openStored(open, sam, path);
-  const signal = Promise.withResolvers();
+  let recover;
+  const recovered = new Promise((resolve) => (recover = resolve));
   await page.context().route(
     (url) => !url.pathname.startsWith('/app'),
-    (route) => signal.promise.then(() => route.continue()),
+    (route) => recovered.then(() => route.continue()),
   );
   await page.reload();
   await button(page, 'Claim: Cake').click();
   await expect(unconfirmed(page)).toBeVisible();
   expect((await listed())[0].claims).toEqual([]);
 
-  signal.resolve();
+  recover();
   await expect(unconfirmed(page)).toBeHidden();
   expect((await listed())[0].claimedBy).toBe(sam.id);
 });
