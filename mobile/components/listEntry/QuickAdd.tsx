@@ -10,7 +10,7 @@ import { EntryNotice } from './EntryNotice';
 import { PreviewSheet } from './PreviewSheet';
 import { submitOnEnter } from './submitOnEnter';
 import { useListContext, type ListProps } from './useListContext';
-import { useQuickAdd } from './useQuickAdd';
+import { useQuickAdd, type NoticeAction } from './useQuickAdd';
 
 const FIELD_LABEL = 'Add an item or paste a list';
 
@@ -25,6 +25,11 @@ export function QuickAdd(props: ListProps): ReactNode {
     field.current?.focus();
   }
 
+  function act(action: NoticeAction): void {
+    field.current?.focus();
+    entry.act(action);
+  }
+
   function submit(): void {
     field.current?.focus();
     entry.submit();
@@ -33,19 +38,16 @@ export function QuickAdd(props: ListProps): ReactNode {
   return (
     <Footer>
       <View style={styles.above}>
-        {entry.notice ? (
-          <EntryNotice notice={entry.notice} onAction={entry.act} />
-        ) : (
-          <Inline>
-            <Chip
-              role="checkbox"
-              label="I'm bringing…"
-              icon={entry.isMine ? 'checkmark' : 'hand-right-outline'}
-              selected={entry.isMine}
-              onPress={toggleMine}
-            />
-          </Inline>
-        )}
+        {entry.notice && <EntryNotice notice={entry.notice} onAction={act} />}
+        <Inline>
+          <Chip
+            role="checkbox"
+            label="I'm bringing…"
+            icon={entry.isMine ? 'checkmark' : 'hand-right-outline'}
+            selected={entry.isMine}
+            onPress={toggleMine}
+          />
+        </Inline>
       </View>
       <Inline>
         <View style={styles.grow}>

@@ -36,6 +36,16 @@ function lineCount(text: string): number {
   return text.split(/[\r\n]+/).filter((line) => line.trim()).length;
 }
 
+/** Several lines that arrive at once. Editing or cutting down a kept paste is not one. */
+function isPaste(before: string, after: string): boolean {
+  let start = 0;
+  while (start < after.length && before[start] === after[start]) start++;
+  let end = 0;
+  const shorter = Math.min(before.length, after.length) - start;
+  while (end < shorter && before.at(-1 - end) === after.at(-1 - end)) end++;
+  return lineCount(after.slice(start, after.length - end)) > 1;
+}
+
 /** The text stays in the field until it is on the list, so nothing typed is lost to a refusal or a cancel. */
 export function useQuickAdd(context: ListContext): QuickAddState {
   const apply = useApplyChanges(context);
@@ -99,9 +109,7 @@ export function useQuickAdd(context: ListContext): QuickAddState {
     type(typed) {
       setText(typed);
       setNotice(null);
-      // Several lines that arrive at once are a paste.
-      const isPaste = typed.length > text.length + 1 && lineCount(typed) > Math.max(1, lineCount(text));
-      if (isPaste) take(typed);
+      if (isPaste(text, typed)) take(typed);
     },
     submit() {
       if (text.trim()) take(text);
