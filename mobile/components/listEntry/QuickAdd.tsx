@@ -12,6 +12,8 @@ import { submitOnEnter } from './submitOnEnter';
 import { useListContext, type ListProps } from './useListContext';
 import { useQuickAdd, type NoticeAction } from './useQuickAdd';
 
+const ONE_LINE_OF_TEXT = 32;
+const TALLEST = 116;
 const FIELD_LABEL = 'Add an item or paste a list';
 
 /** The field pinned under the list, for one typed line or a whole pasted list. */
@@ -19,6 +21,9 @@ export function QuickAdd(props: ListProps): ReactNode {
   const context = useListContext(props);
   const entry = useQuickAdd(context);
   const field = useRef<TextInput>(null);
+  // A browser's field does not grow with its text.
+  const isLong = entry.text.length > ONE_LINE_OF_TEXT || entry.text.includes('\n');
+  const isQueried = entry.notice !== null && entry.text !== '';
 
   function toggleMine(): void {
     entry.toggleMine();
@@ -39,15 +44,17 @@ export function QuickAdd(props: ListProps): ReactNode {
     <Footer>
       <View style={styles.above}>
         {entry.notice && <EntryNotice notice={entry.notice} onAction={act} />}
-        <Inline>
-          <Chip
-            role="checkbox"
-            label="I'm bringing…"
-            icon={entry.isMine ? 'checkmark' : 'hand-right-outline'}
-            selected={entry.isMine}
-            onPress={toggleMine}
-          />
-        </Inline>
+        {!isQueried && (
+          <Inline>
+            <Chip
+              role="checkbox"
+              label="I'm bringing…"
+              icon={entry.isMine ? 'checkmark' : 'hand-right-outline'}
+              selected={entry.isMine}
+              onPress={toggleMine}
+            />
+          </Inline>
+        )}
       </View>
       <Inline>
         <View style={styles.grow}>
@@ -59,7 +66,7 @@ export function QuickAdd(props: ListProps): ReactNode {
             placeholder={entry.isMine ? 'What are you bringing?' : FIELD_LABEL}
             value={entry.text}
             onChangeText={entry.type}
-            style={styles.input}
+            style={[styles.input, isLong && styles.tall]}
             {...submitOnEnter(entry.submit)}
           />
         </View>
@@ -73,5 +80,12 @@ export function QuickAdd(props: ListProps): ReactNode {
 const styles = StyleSheet.create({
   above: { marginTop: -space.tight, marginBottom: -space.tight / 2 },
   grow: { flex: 1 },
-  input: { minHeight: 50, maxHeight: 96, lineHeight: 22, paddingVertical: 13, borderRadius: radius.card },
+  input: {
+    minHeight: 50,
+    maxHeight: TALLEST,
+    lineHeight: 22,
+    paddingVertical: 13,
+    borderRadius: radius.card,
+  },
+  tall: { minHeight: TALLEST },
 });
