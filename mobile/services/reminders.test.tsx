@@ -2,6 +2,8 @@ import { fireTestPush, pushGateway } from './pushGateway';
 import { plannedReminders, scheduleReminders } from './reminders';
 
 const mockPhone = { status: 'undetermined', scheduled: [], prompts: 0 };
+// Jest's Android preset passes for Expo Go, where notifications are off.
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
