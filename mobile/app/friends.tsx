@@ -50,6 +50,6 @@ export default function FriendsPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingTop: space.gap },
+  search: { paddingHorizontal: space.gutter, paddingTop: space.gutter },
   list: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export function CountryField({
         last
         icon="flag-outline"
         title="Country"
-        caption={country?.name ?? value ?? 'Not set'}
+        caption={country?.name ?? value ?? 'Choose yours'}
         onPress={() => setOpen(true)}
       />
       {open && (

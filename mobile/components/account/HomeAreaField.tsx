@@ -58,7 +58,7 @@ export function HomeAreaField({ value, countryCode, onChange }: Props): ReactNod
       <ListRow
         icon="location-outline"
         title="Home area"
-        caption={value ? areaName(value, cities) : 'Optional. Only you see it.'}
+        caption={value ? areaName(value, cities) : 'Add one if you like. Only you see it.'}
         onPress={() => setOpen(true)}
       >
         {value && (
