@@ -1,4 +1,7 @@
+import { inWords } from '@social-plans/core';
+import { tagLabel } from '@social-plans/core/bring/diets';
 import { dropOutTitle } from '@social-plans/core/bring/dropOuts';
+import { midSentence } from '@social-plans/core/bring/wording';
 import type { BringItem, BringList } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Panel } from '@/components/ui/Panel';
 import { Tap } from '@/components/ui/Tap';
+import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/Txt';
 import { MIN_TARGET, space } from '@/constants/theme';
 import { claimedByGuest, dismissDropOut } from '@/store/features/bring';
@@ -28,16 +32,19 @@ export function DropOutCard({ dropOut, items, scope }: Props): ReactNode {
   if (!first) return null;
 
   const stepIn = (): void => {
-    // Only the cook can say that their dish suits a diet, so its tags are offered and not copied.
-    if (gaps.length === 1 && first.tags.length > 0) {
-      const { item, itemId, note, tags } = first;
-      return scope.show({
-        kind: 'item',
-        itemId,
-        draft: { note, tags, quantity: claimedByGuest(item, scope.meId) + first.quantity },
-      });
-    }
     for (const { item, quantity } of gaps) claimMore(scope, item, quantity);
+    // Only the cook can say that their dish suits a diet, so the lost dish's tags are offered and not copied.
+    const tagged = gaps.find(({ tags }) => tags.length > 0);
+    if (!tagged) return;
+    const { item, itemId, note, tags, quantity } = tagged;
+    const draft = { note, tags, quantity: claimedByGuest(item, scope.meId) + quantity };
+    toast(
+      `The ${midSentence(note ?? item.label)} was tagged ${inWords(tags.map((tag) => tagLabel(tag).toLowerCase()))}`,
+      {
+        label: 'Tag mine',
+        onPress: () => scope.show({ kind: 'item', itemId, draft }),
+      },
+    );
   };
 
   return (

@@ -96,7 +96,7 @@ export function ItemSheet({ item, needs, userId, draft, scope }: Props): ReactNo
         key="edit"
         small
         kind="secondary"
-        icon="pencil-outline"
+        icon="create-outline"
         label="Edit item"
         onPress={() => leave({ kind: 'edit', itemId: item.id })}
       />

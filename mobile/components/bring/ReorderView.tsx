@@ -81,7 +81,7 @@ export function ReorderView({ items, scope }: { items: BringItem[]; scope: Bring
           {name}
         </Txt>
         <IconDisc
-          icon="pencil-outline"
+          icon="create-outline"
           label={`Rename: ${name}`}
           ground="none"
           onPress={() => setRenaming(item.section ?? '')}
