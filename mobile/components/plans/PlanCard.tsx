@@ -10,12 +10,12 @@ import { Txt } from '@/components/ui/Txt';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { viewerZone } from '@/utils/viewerZone';
-import { needsVoteOf, organizerPill } from './planWording';
+import { needsVoteOf, organizerByline } from './planWording';
 
 export function PlanCard({ plan }: { plan: Plan }): ReactNode {
   const me = useMe();
   const now = useNow();
-  const pill = organizerPill(plan, me.id, now);
+  const pill = organizerByline(plan, me.id, now);
   const needsMe = needsVoteOf(me.id, plan, now);
   const best = suggestedSlot(plan.slots, now);
   const action = needsMe ? 'Vote' : plan.organizerId === me.id ? 'Pick the time' : 'See votes';

@@ -19,7 +19,7 @@ import { usePending } from '@/hooks/usePending';
 import { finalizePlan } from '@/store/features/plans';
 import { PlanFooter } from './PlanFooter';
 import { PlanSheets, type PlanSheet } from './PlanSheets';
-import { organizerPill } from './planWording';
+import { organizerByline } from './planWording';
 import { SlotPanel } from './SlotPanel';
 import { useLeadToEvent } from './useLeadToEvent';
 import { WaitingOn } from './WaitingOn';
@@ -44,7 +44,7 @@ export function PlanPage({ plan }: { plan: Plan }): ReactNode {
   return (
     <Page>
       <DetailHeader
-        author={organizerPill(plan, me.id, now)}
+        author={organizerByline(plan, me.id, now)}
         title={plan.title}
         action={
           editable && (

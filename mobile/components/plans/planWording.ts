@@ -28,7 +28,7 @@ function progressText({ state, people, slots }: Plan, now: number): string {
   return `${answered} of ${people.length} ${answered === 1 ? 'has' : 'have'} answered`;
 }
 
-export function organizerPill(plan: Plan, meId: string, now: number): Author {
+export function organizerByline(plan: Plan, meId: string, now: number): Author {
   const name = plan.organizerId === meId ? 'You' : undefined;
   return { person: plan.people[0]!, name, caption: progressText(plan, now) };
 }
