@@ -3,6 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { befriend, evening, member, openApp } from '@/testing/app';
 import { viewerZone } from '@/utils/viewerZone';
 
+// The iOS preset's stand-in gives no usable answer to which notification launched the app.
+jest.mock('@/services/deviceNotifications', () => ({
+  ...jest.requireActual('@/services/deviceNotifications'),
+  onNotificationOpened: () => () => undefined,
+}));
+
 async function gameNight() {
   const [maya, sam] = [await member('Maya'), await member('Sam')];
   await befriend(maya, sam);
