@@ -83,7 +83,7 @@ test('a visitor joins by name, and is the same guest at a second event', async (
   await picture(page, 'join-no-name');
   await join(page, potluck, '  Noor ');
 
-  await page.goto(`${picnic.url}).`);
+  await page.goto(`${picnic.url}),`);
   await expect(page.getByText('Answering as Noor')).toBeVisible();
   await picture(page, 'join-again');
   await button(page, 'Maybe').click();
@@ -96,8 +96,8 @@ test('a visitor joins by name, and is the same guest at a second event', async (
   await expect(button(page, 'My events')).toBeVisible();
   await picture(page, 'guest-info');
   await button(page, 'My events').click();
-  await expect(button(page, 'Open Garden potluck')).toBeVisible();
-  await expect(button(page, 'Open Picnic')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Garden potluck' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Picnic' })).toBeVisible();
   await picture(page, 'guest-events');
 
   await page.goto(potluck.url);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { EventSummaryCard } from '@/components/events/EventSummaryCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Gap } from '@/components/ui/Gap';
 import { List } from '@/components/ui/List';
@@ -6,7 +7,6 @@ import { Loaded } from '@/components/ui/Loaded';
 import { useRead } from '@/hooks/useRead';
 import { eventsRead } from '@/store/features/events';
 import { GuestAccountPrompt } from './GuestAccountPrompt';
-import { GuestEventCard } from './GuestEventCard';
 
 /** Upcoming events, then past and cancelled ones. */
 export function GuestEventList(): ReactNode {
@@ -18,7 +18,7 @@ export function GuestEventList(): ReactNode {
         <List
           data={nextCursor ? events : [...events, ...(past.data?.events ?? [])]}
           keyExtractor={({ id, state }) => `${id}:${state}`}
-          renderItem={({ item }) => <GuestEventCard event={item} />}
+          renderItem={({ item }) => <EventSummaryCard event={item} />}
           ItemSeparatorComponent={Gap}
           onEndReached={nextCursor ? upcoming.loadMore : past.loadMore}
           ListEmptyComponent={
