@@ -56,5 +56,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
-  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: () => null,
 }));
