@@ -1,75 +1,61 @@
 import { isoSpan } from '@social-plans/core';
 import { isInBag } from '@social-plans/core/bring/bag';
+import { groupedBy } from '@social-plans/core/bring/order';
 import type { Answer } from '@social-plans/core/contract';
+import { precompiled } from '../db/precompiled';
+import { versionCache } from '../events/versionCache';
 import type { ReadContext } from '../http/context';
-import { loadLists } from './items';
+import { currentLists } from './items';
+import { currentTicks, withTicksOf } from './ticks';
+
+const upcomingEvents = precompiled((db, { userId, now }: { userId: string; now: number }) =>
+  db
+    .selectFrom('eventGuests')
+    .innerJoin('events', 'events.id', 'eventGuests.eventId')
+    .select(['id', 'version', 'title', 'startsAt', 'endsAt', 'timeZone', 'rsvp'])
+    .where('userId', '=', userId)
+    .where('removed', '=', 0)
+    .where('cancelled', '=', 0)
+    .where('endsAt', '>', now)
+    .orderBy('startsAt')
+    .orderBy('id'),
+);
+
+const currentAskers = versionCache(
+  async ({ db }, eventIds) => {
+    const askers = await db
+      .selectFrom('bringAsks')
+      .innerJoin('users', 'users.id', 'askerId')
+      .select(['eventId', 'userId', 'askerId', 'displayName'])
+      .distinct()
+      .where('eventId', 'in', eventIds)
+      .execute();
+    return groupedBy(askers, ({ eventId }) => eventId);
+  },
+  (askers) => askers.length,
+);
 
 export async function bagOf(ctx: ReadContext): Promise<Answer<'GET /bag'>> {
   const { db, me, now } = ctx;
-  const events = await db
-    .selectFrom('eventGuests as guest')
-    .innerJoin('events', 'events.id', 'guest.eventId')
-    .select(['id', 'title', 'startsAt', 'endsAt', 'timeZone', 'rsvp'])
-    .where((eb) => eb.and({ userId: me.id, removed: 0, cancelled: 0, id: me.onlyEventId ?? undefined }))
-    .where('endsAt', '>', now)
-    // Spares loading the lists that hold nothing of mine.
-    .select(({ or, exists, selectFrom }) =>
-      or([
-        ...(['bringClaims', 'bringAsks'] as const).map((table) =>
-          exists(
-            selectFrom(table)
-              .select('itemId')
-              .whereRef('eventId', '=', 'guest.eventId')
-              .where('userId', '=', me.id),
-          ),
-        ),
-        exists(
-          selectFrom('bringItems')
-            .select('label')
-            .whereRef('eventId', '=', 'guest.eventId')
-            .where('everyonesOwn', '=', 1),
-        ),
-      ]).as('holdsMine'),
-    )
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
-  const eventIds = events.filter(({ holdsMine }) => holdsMine).map(({ id }) => id);
-  const empty = events.map(({ rsvp, ...event }) => ({
-    ...event,
-    ...isoSpan(event),
-    myRsvp: rsvp,
-    items: [],
-    askers: {},
-  }));
-  if (eventIds.length === 0) return { events: empty };
-
-  const lists = await loadLists(ctx, eventIds);
-  const ticks = await db
-    .selectFrom('bringTicks')
-    .select('itemId')
-    .where('eventId', 'in', eventIds)
-    .where('userId', '=', me.id)
-    .execute();
-  const packed = new Set(ticks.map(({ itemId }) => itemId));
-  const askers = await db
-    .selectFrom('bringAsks')
-    .innerJoin('users', 'users.id', 'askerId')
-    .select(['eventId', 'askerId', 'displayName'])
-    .distinct()
-    .where('eventId', 'in', eventIds)
-    .where('userId', '=', me.id)
-    .execute();
+  const upcoming = await upcomingEvents(db, { userId: me.id, now });
+  const events = upcoming.filter(({ id }) => me.onlyEventId === null || id === me.onlyEventId);
+  const lists = await currentLists(ctx, events);
+  const ticks = await currentTicks(ctx, events);
+  const askers = await currentAskers(ctx, events);
 
   return {
-    events: empty.map((event) => ({
+    events: events.map(({ rsvp, ...event }) => ({
       ...event,
-      items: (lists.get(event.id)?.items ?? [])
-        .filter((item) => isInBag(item, me.id, event.myRsvp))
-        .map((item) => ({ ...item, packed: packed.has(item.id) })),
+      ...isoSpan(event),
+      myRsvp: rsvp,
+      items: withTicksOf(
+        me.id,
+        lists.get(event.id)!.items.filter((item) => isInBag(item, me.id, rsvp)),
+        ticks.get(event.id),
+      ),
       askers: Object.fromEntries(
-        askers
-          .filter(({ eventId }) => eventId === event.id)
+        (askers.get(event.id) ?? [])
+          .filter(({ userId }) => userId === me.id)
           .map(({ askerId, displayName }) => [askerId, displayName]),
       ),
     })),

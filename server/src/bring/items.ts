@@ -2,6 +2,7 @@ import { headcountOf, itemAmounts, type DishTag, type RsvpValue } from '@social-
 import { groupedBy, inListOrder } from '@social-plans/core/bring/order';
 import type { BringItem } from '@social-plans/core/contract';
 import type { Row } from '../db/tables';
+import { versionCache } from '../events/versionCache';
 import type { Reader } from '../http/context';
 
 export type ItemRow = Row<'bringItems'>;
@@ -119,6 +120,12 @@ export async function loadLists({ db }: Reader, eventIds: string[]): Promise<Map
     }),
   );
 }
+
+export function rowsInList({ items, rsvps }: SharedList): number {
+  return items.reduce((rows, { claims, asks }) => rows + 1 + claims.length + asks.length, rsvps.size);
+}
+
+export const currentLists = versionCache(loadLists, rowsInList);
 
 export async function loadList(ctx: Reader, eventId: string): Promise<SharedList> {
   return (await loadLists(ctx, [eventId])).get(eventId)!;

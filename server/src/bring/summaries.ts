@@ -1,19 +1,17 @@
 import { bringProgress } from '@social-plans/core';
 import { thingsToPack } from '@social-plans/core/bring/bag';
 import type { EventSummary } from '@social-plans/core/contract';
+import type { Versioned } from '../events/versionCache';
 import type { Reader } from '../http/context';
-import { loadLists } from './items';
+import { currentLists } from './items';
 
 /** What each event's card says about its list, by event id. `mine` is what the user has claimed. */
 export async function bringSummaries(
   ctx: Reader,
-  events: readonly { id: string }[],
+  events: readonly Versioned[],
   userId: string,
 ): Promise<Map<string, EventSummary['bring']>> {
-  const lists = await loadLists(
-    ctx,
-    events.map(({ id }) => id),
-  );
+  const lists = await currentLists(ctx, events);
   return new Map(
     [...lists].map(([eventId, { items }]) => [
       eventId,

@@ -6,6 +6,7 @@ import { bringSummaries } from '../bring/summaries';
 import type { ReadContext, Reader } from '../http/context';
 import { pageOf } from '../http/paging';
 import { stateOf } from './access';
+import { versionCache } from './versionCache';
 
 const PAGE_SIZE = 20;
 
@@ -41,6 +42,8 @@ async function turnoutOf({ db }: Reader, eventIds: string[]): Promise<Map<string
   return turnout;
 }
 
+const currentTurnout = versionCache(turnoutOf, ({ faces }) => faces.length);
+
 export async function pageOfEvents(
   ctx: ReadContext,
   { when, cursor }: ParsedQuery<'GET /events'>,
@@ -68,8 +71,7 @@ export async function pageOfEvents(
   });
   if (rows.length === 0) return { events: [], nextCursor };
 
-  const eventIds = rows.map(({ id }) => id);
-  const [turnout, bring] = await Promise.all([turnoutOf(ctx, eventIds), bringSummaries(ctx, rows, me.id)]);
+  const [turnout, bring] = await Promise.all([currentTurnout(ctx, rows), bringSummaries(ctx, rows, me.id)]);
   const events = rows.map(({ userId, displayName, photoUrl, rsvp, ...event }) => ({
     ...event,
     ...isoSpan(event),
