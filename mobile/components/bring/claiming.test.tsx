@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { befriend, hostEvent, member, openApp } from '@/testing/app';
+
+test('one tap claims and marks me going, and a lost claim reads "Already claimed"', async () => {
+  const [maya, sam] = await Promise.all([member('Maya'), member('Sam')]);
+  await befriend(maya, sam);
+  const { id } = await hostEvent(maya, [sam]);
+  const { items } = await maya.post(`/events/${id}/bring-items`, {
+    items: [{ label: 'Ice', quantity: 3, unit: 'bags' }, { label: 'Cake' }],
+  });
+  await openApp(sam, `/event/${id}?tab=bring`);
+  fireEvent.press(await screen.findByLabelText('Claim 1: Ice'));
+
+  expect(await screen.findByText("You're now marked as going")).toBeOnTheScreen();
+  expect(await screen.findByText('2 of 3 bags still needed')).toBeOnTheScreen();
+  const list = await maya.get(`/events/${id}/bring-items`);
+  expect(list.headcount).toBe(2);
+  expect(list.items[0].claims).toMatchObject([{ userId: sam.id, quantity: 1 }]);
+
+  // Maya's claim gets there while Sam's is on its way.
+  const send = globalThis.fetch;
+  const slowed = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
+    if (String(url).endsWith('/claim')) {
+      slowed.mockRestore();
+      await maya.put(`/bring-items/${items[1].id}/claim`, {});
+    }
+    return send(url, request);
+  });
+  fireEvent.press(screen.getByLabelText('Claim: Cake'));
+
+  expect(screen.getByText('Not confirmed yet')).toBeOnTheScreen();
+  expect(await screen.findByText(/Already claimed: Cake\. Maya has it/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('You: Cake')).not.toBeOnTheScreen();
+});
