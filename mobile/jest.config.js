@@ -11,6 +11,8 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // The store is made while renderRouter has fake timers on, and would keep the fake for its notifications.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: './testing/resolver.js',
     setupFilesAfterEnv: ['./testing/setup.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

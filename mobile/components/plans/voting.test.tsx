@@ -1,13 +1,7 @@
-import { spanText } from '@social-plans/core';
+import { DAY, dayText, spanText } from '@social-plans/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { befriend, evening, member, openApp } from '@/testing/app';
 import { viewerZone } from '@/utils/viewerZone';
-
-// The iOS preset's stand-in gives no usable answer to which notification launched the app.
-jest.mock('@/services/deviceNotifications', () => ({
-  ...jest.requireActual('@/services/deviceNotifications'),
-  onNotificationOpened: () => () => undefined,
-}));
 
 async function gameNight() {
   const [maya, sam] = [await member('Maya'), await member('Sam')];
@@ -39,4 +33,26 @@ test("my vote reaches the server, and a friend's shows without a refresh", async
   expect(await screen.findByText(/2 yes/)).toBeOnTheScreen();
   expect(screen.getByText('Best so far')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Finalize/ })).toBeNull();
+});
+
+test('a new plan says what it lacks, keeps its title, and then reaches the server', async () => {
+  const maya = await member('Maya');
+  await openApp(maya, '/plan/new');
+  fireEvent.changeText(await screen.findByLabelText('Title'), '  Board game night ');
+  fireEvent.press(screen.getByText('Start the vote'));
+  expect(await screen.findByText(/at least 2/)).toBeOnTheScreen();
+
+  for (const days of [3, 4]) fireEvent.press(screen.getByText(dayText(Date.now() + days * DAY, viewerZone)));
+  fireEvent.press(screen.getByText('Start the vote'));
+  await waitFor(async () =>
+    expect((await maya.get('/plans')).plans).toMatchObject([{ title: 'Board game night', slots: [{}, {}] }]),
+  );
+});
+
+test('a finalized plan takes no more votes', async () => {
+  const { maya, sam, plan, path } = await gameNight();
+  await maya.post(`/plans/${plan.id}/finalize`, { slotId: plan.slots[1].id });
+  await openApp(sam, path);
+  expect(await screen.findByText('Board game night')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(choice('Yes', plan.slots[0]).name)).toBeNull();
 });
