@@ -22,7 +22,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       const path = request.params['*'] ?? '';
       if (NEVER_CHANGES.test(path)) return reply.sendFile(path, { immutable: true, maxAge: '1y' });
       if (/^[\w-]+\.\w+$/.test(path)) return reply.sendFile(path);
-      if (path.includes('.')) throw notFound('file');
+      if (/\.\w+$/.test(path)) throw notFound('file');
       if (!existsSync(join(root, 'index.html'))) {
         throw new Refusal(404, 'not_built', 'The web app is not built. Run `npm run build`.');
       }
