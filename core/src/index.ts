@@ -1,13 +1,3 @@
-export * from './accounts';
-export * from './bring/amounts';
-export * from './bring/limits';
 export { readBringText } from './bring/text/readBringText';
 export type { BringLine } from './bring/text/types';
-export * from './eventLinks';
-export * from './events';
-export * from './places';
-export * from './rules';
-export * from './text';
-export * from './time';
-export * from './timeText';
-export * from './topics';
+export * from './common';
