@@ -1,7 +1,7 @@
 import { inWords } from '../text';
 import { DIET_LABELS, suitsDiet, type DietNeed, type TaggedItem } from './diets';
 import type { DishTag } from './limits';
-import { countedNoun, midSentence } from './wording';
+import { countedNoun, dishName, midSentence } from './wording';
 
 interface GivenUp {
   itemId: string;
@@ -39,7 +39,7 @@ export function dropOutText(
   const losses: string[] = [];
   for (const lost of reopened) {
     const item = items.find(({ id }) => id === lost.itemId)!;
-    const name = `the ${midSentence(lost.note ?? item.label)}`;
+    const name = `the ${midSentence(dishName(item.label, lost.note))}`;
     const loss = lossText(lost, item, items, needs);
     (loss ? losses : plain).push(name + loss);
   }

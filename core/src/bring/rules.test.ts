@@ -4,7 +4,7 @@ import { reminderTime } from './bag';
 import { dietCoverage } from './diets';
 import { dropOutText } from './dropOuts';
 import { labelKey } from './permissions';
-import { amountText, needText } from './wording';
+import { amountText, dishName, needText } from './wording';
 
 test.each([
   [{ label: 'Ice', quantity: 2, unit: 'bag' }, '2 bags of ice'],
@@ -72,4 +72,9 @@ test.each([
   ['by the clock when it changes', '2027-03-28T10:00:00Z', '2027-03-27T11:00:00.000Z'],
 ])('a phone reminds on the day before, %s', (_rule, startsAt, expected) => {
   expect(toIso(reminderTime(startsAt, 'Europe/Berlin'))).toBe(expected);
+});
+
+test('a note names the dish only on a line that stands for one', () => {
+  expect(dishName('Main dish', 'lentil bake')).toBe('lentil bake');
+  expect(dishName('Green salad', 'with lemon dressing')).toBe('Green salad');
 });

@@ -81,3 +81,10 @@ export function needText({ quantity, remaining, unit, perPerson, everyonesOwn, c
   const spare = claimedQuantity(claims) - quantity;
   return `${single ? 'Covered' : `${rate}${need}, all covered`}${spare > 0 ? ` · ${spare} spare` : ''}`;
 }
+
+const STANDS_FOR_A_DISH = /\b(mains?|sides?|dish(es)?|desserts?|starters?|puddings?|something)\b/i;
+
+/** What a guest brings. A note names the dish on a line like "Main dish"; elsewhere it is a remark, like "no onions". */
+export function dishName(label: string, note: string | null): string {
+  return note && STANDS_FOR_A_DISH.test(label) ? note : label;
+}

@@ -29,7 +29,9 @@ export function BringItems({ list, scope }: { list: BringList; scope: BringScope
   const staysNeeded = (item: BringItem): boolean =>
     isNeeded(item) || Boolean(neededBefore?.has(item.id) && partOf(item.claims, scope.meId));
   const shown = filter === 'needed' ? items.filter(staysNeeded) : { all: items, mine, diets: [] }[filter];
-  const [dropOut] = list.dropOuts;
+  // One card at a time, and first one that may leave a diet uncovered.
+  const dropOut =
+    list.dropOuts.find(({ reopened }) => reopened.some(({ tags }) => tags.length > 0)) ?? list.dropOuts[0];
 
   const renderEntry = useCallback(
     ({ item: entry }: { item: ListEntry }) =>

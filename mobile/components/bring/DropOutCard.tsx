@@ -1,7 +1,7 @@
 import { inWords } from '@social-plans/core';
 import { tagLabel } from '@social-plans/core/bring/diets';
 import { dropOutTitle } from '@social-plans/core/bring/dropOuts';
-import { midSentence } from '@social-plans/core/bring/wording';
+import { dishName, midSentence } from '@social-plans/core/bring/wording';
 import type { BringItem, BringList } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,12 +34,13 @@ export function DropOutCard({ dropOut, items, scope }: Props): ReactNode {
   const stepIn = (): void => {
     for (const { item, quantity } of gaps) claimMore(scope, item, quantity);
     // Only the cook can say that their dish suits a diet, so the lost dish's tags are offered and not copied.
-    const tagged = gaps.find(({ tags }) => tags.length > 0);
+    // A claim that I already hold has a note and tags of its own, which they would replace.
+    const tagged = gaps.find(({ item, tags }) => tags.length > 0 && claimedByGuest(item, scope.meId) === 0);
     if (!tagged) return;
     const { item, itemId, note, tags, quantity } = tagged;
-    const draft = { note, tags, quantity: claimedByGuest(item, scope.meId) + quantity };
+    const draft = { note, tags, quantity };
     toast(
-      `The ${midSentence(note ?? item.label)} was tagged ${inWords(tags.map((tag) => tagLabel(tag).toLowerCase()))}`,
+      `The ${midSentence(dishName(item.label, note))} was tagged ${inWords(tags.map((tag) => tagLabel(tag).toLowerCase()))}`,
       {
         label: 'Tag mine',
         onPress: () => scope.show({ kind: 'item', itemId, draft }),

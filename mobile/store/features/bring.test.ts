@@ -133,6 +133,18 @@ test('a claim on what another has covered is never shown as mine, and once lost 
   expect((await read(items[0])).claimedBy).toBe(sam.id);
 });
 
+test('a spare keeps the note and the nut warning of the claim that was lost', async () => {
+  const { maya, sam, items, claim, list } = await potluck(world, ITEMS);
+  const dish = { note: 'walnut cake', tags: ['contains_nuts'] };
+  const input = { item: items[0], quantity: 1, ...dish };
+  await claim(sam, items[0], 1);
+  const writes = [];
+  const failure = (await send(maya, bring.claimItem, input)).body.error;
+  bring.claimItem.remedy(input, failure).run((...write) => writes.push(write));
+  for (const write of writes) await send(maya, ...write);
+  expect((await list()).items.find(({ note }) => note === 'Spare').claims).toMatchObject([dish]);
+});
+
 test('a claim on an item that was renamed offers the new label', async () => {
   const { maya, sam, items, read } = await potluck(world, ITEMS);
   const input = { item: items[0], quantity: 1 };

@@ -103,7 +103,16 @@ export const claimItem: WriteDefinition<ClaimItemInput, 'PUT /bring-items/:id/cl
       };
       return {
         label: 'Bring it as a spare',
-        run: (submit) => void submit(addItems, { eventId: item.eventId, items: [spare] }),
+        run(submit) {
+          void submit(addItems, { eventId: item.eventId, items: [spare] });
+          // The dish is the same, so its note and tags, a nut warning among them, come along.
+          if (!input.note && !input.tags?.length) return;
+          void submit(claimItem, {
+            ...input,
+            item: { ...item, id, label: spare.label, claims: [], asks: [] },
+            quantity: spare.quantity,
+          });
+        },
       };
     },
   },
