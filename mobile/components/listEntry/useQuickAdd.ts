@@ -5,6 +5,7 @@ import { previewOf, type Preview } from '@social-plans/core/bring/text/previewRo
 import type { ListContext, PreviewRow } from '@social-plans/core/bring/text/types';
 import { useState } from 'react';
 import { useApplyChanges } from './useApplyChanges';
+import { useKeptText } from './useKeptText';
 
 /** It holds no closure over the list, so it acts on the list as it is when tapped. */
 export interface NoticeAction {
@@ -49,7 +50,7 @@ function isPaste(before: string, after: string): boolean {
 /** The text stays in the field until it is on the list, so nothing typed is lost to a refusal or a cancel. */
 export function useQuickAdd(context: ListContext): QuickAddState {
   const apply = useApplyChanges(context);
-  const [text, setText] = useState('');
+  const [text, setText] = useKeptText(`${context.myId} ${context.event.id}`);
   const [isMine, setMine] = useState(false);
   const [notice, setNotice] = useState<Notice | null>(null);
   const [preview, setPreview] = useState<Preview | null>(null);

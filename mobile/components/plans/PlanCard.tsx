@@ -3,10 +3,13 @@ import type { Plan } from '@social-plans/core/contract';
 import { suggestedSlot } from '@social-plans/core/plans';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FaceStack } from '@/components/ui/FaceStack';
+import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { viewerZone } from '@/utils/viewerZone';
@@ -19,24 +22,29 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
   const needsMe = needsVoteOf(me.id, plan, now);
   const best = suggestedSlot(plan.slots, now);
   const action = needsMe ? 'Vote' : plan.organizerId === me.id ? 'Pick the time' : 'See votes';
+  const open = (): void => router.push(`/plan/${plan.id}`);
   return (
     <Card
       author={needsMe ? { ...pill, caption: 'Needs your vote' } : pill}
       corner={<FaceStack people={plan.people.slice(1)} />}
     >
-      <Txt variant="title" numberOfLines={3}>
-        {plan.title}
-      </Txt>
-      <Txt tone="mutedOnPage">
-        {plural(plan.slots.length, 'time')} proposed
-        {best && `. Best so far: ${momentText(best.startsAt, viewerZone)}`}
-      </Txt>
+      <Tap role="link" onPress={open} style={styles.summary}>
+        <Txt variant="title" numberOfLines={3}>
+          {plan.title}
+        </Txt>
+        <Txt tone="mutedOnPage">
+          {plural(plan.slots.length, 'time')} proposed
+          {best && `. Best so far: ${momentText(best.startsAt, viewerZone)}`}
+        </Txt>
+      </Tap>
       <Button
         kind={needsMe ? 'primary' : 'secondary'}
         label={action}
         aria-label={`${action}: ${plan.title}`}
-        onPress={() => router.push(`/plan/${plan.id}`)}
+        onPress={open}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: space.tight } });
