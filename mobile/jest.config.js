@@ -11,8 +11,9 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
-    // The store is made while renderRouter has fake timers on, and would keep the fake for its notifications.
-    fakeTimers: { doNotFake: ['queueMicrotask'] },
+    // renderRouter turns on fake timers. The store would keep the fake queueMicrotask, and clearing a fake
+    // immediate later stalls Node's real ones.
+    fakeTimers: { doNotFake: ['queueMicrotask', 'setImmediate', 'clearImmediate'] },
     resolver: './testing/resolver.js',
     setupFilesAfterEnv: ['./testing/setup.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
