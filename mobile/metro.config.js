@@ -5,8 +5,9 @@ const LIGHTER_BUILDS = {
   'moment-timezone': 'moment-timezone/builds/moment-timezone-with-data-10-year-range',
   // expo-router would pull 17 MB of fonts that we never show into Android.
   '@expo-google-fonts/material-symbols': '@expo-google-fonts/material-symbols/useFonts',
-  // Paper's fallback icon set, which our Ionicons replace everywhere.
+  // Paper's fallback icon set, under both names that it tries. Our Ionicons replace it everywhere.
   '@expo/vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons',
+  'react-native-vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons',
 };
 
 const config = getDefaultConfig(__dirname);
