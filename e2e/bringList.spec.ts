@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { befriend, expect, hostEvent, picture, test as base } from './support/fixtures';
 
 const ITEMS = [
@@ -160,4 +161,62 @@ test('the host claims for a guest without an account, and cancelling locks the l
   await expect(page.getByText(/This list is locked/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Claim/ })).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('the filters show what is needed and what is mine, and typed text outlives a look at Info', async ({
+  party,
+}) => {
+  const { sam, jo, path, claim, listOf } = party;
+  await claim(sam, 'Lemonade');
+  await claim(jo, 'Ice', { quantity: 1 });
+  await jo.post(`${path}/rsvp`, { value: 'maybe' });
+  const page = await listOf(sam);
+  await expect(page.getByText(/still needed · 1 unsure/)).toBeVisible();
+
+  await page.getByRole('radio', { name: /^Still needed/ }).click();
+  await expect(page.getByText('Lemonade', { exact: true })).toBeHidden();
+  await page.getByRole('radio', { name: /^Mine/ }).click();
+  await expect(page.getByText('Lemonade', { exact: true })).toBeVisible();
+  await expect(page.getByText('Ice', { exact: true })).toBeHidden();
+
+  const field = page.getByRole('textbox', { name: 'Add an item or paste a list' });
+  await field.fill('2 bags of lim');
+  for (const name of ['Info', 'Bring list']) await page.getByRole('tab', { name }).click();
+  await expect(field).toHaveValue('2 bags of lim');
+});
+
+test("stepping in keeps my own dish's nut warning, and a dismissed card stays away", async ({ party }) => {
+  const { maya, sam, jo, path, claim, stored, listOf } = party;
+  const satay = { note: 'satay', tags: ['contains_nuts'] };
+  await claim(sam, 'Main dish', satay);
+  await claim(jo, 'Main dish', { note: 'lentil bake', tags: ['vegan'] });
+  await jo.post(`${path}/rsvp`, { value: 'declined' });
+
+  const host = await listOf(maya);
+  await host.getByRole('button', { name: 'Dismiss' }).click();
+  await expect.poll(async () => (await maya.get(`${path}/bring-items`)).dropOuts).toEqual([]);
+  await expect(host.getByText("Jo can't come any more")).toBeHidden();
+
+  const page = await listOf(sam);
+  await page.getByRole('button', { name: "I'll bring it" }).click();
+  await expect.poll(async () => (await stored())[0].claims).toMatchObject([{ ...satay, quantity: 2 }]);
+  expect(await page.getByRole('button', { name: 'Tag mine' }).count()).toBe(0);
+});
+
+test('axe finds nothing serious on Home, the list or an item', async ({ party, open }) => {
+  async function seriousIn(page) {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  }
+  const home = await open(party.sam);
+  await expect(home.getByText('Garden potluck')).toBeVisible();
+  expect.soft(await seriousIn(home)).toEqual([]);
+  const page = await party.listOf(party.sam);
+  await expect(page.getByText('Main dish')).toBeVisible();
+  expect.soft(await seriousIn(page)).toEqual([]);
+  await page.getByText('Main dish').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(await seriousIn(page)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { signUp, spawnServer } from '../../server/src/testing/remote';
 
-export { apiAs, befriend, evening, hostEvent, PASSWORD } from '../../server/src/testing/remote';
+export { befriend, evening, hostEvent, PASSWORD } from '../../server/src/testing/remote';
 export { expect };
 
 export const test = base.extend({
