@@ -1,7 +1,6 @@
 import type { Diet } from '../events';
 import { plural } from '../text';
 import type { DishTag } from './limits';
-import { dishName } from './wording';
 
 export const DIET_LABELS: Record<Diet, string> = {
   vegetarian: 'Vegetarian',
@@ -54,6 +53,7 @@ export interface TaggedItem {
 export interface Dish {
   itemId: string;
   userId: string;
+  /** "Cake · walnut and honey" */
   name: string;
 }
 
@@ -73,7 +73,7 @@ export function dietCoverage(items: readonly TaggedItem[], needs: readonly DietN
       for (const { userId, note, tags } of claims) {
         if (!(warns ? tags.includes('contains_nuts') : suitsDiet(tags, need.diet))) continue;
         if (!bySection.has(section)) bySection.set(section, []);
-        bySection.get(section)!.push({ itemId: id, userId, name: dishName(label, note) });
+        bySection.get(section)!.push({ itemId: id, userId, name: note ? `${label} · ${note}` : label });
       }
     }
     return { ...need, warns, sections: [...bySection].map(([section, dishes]) => ({ section, dishes })) };

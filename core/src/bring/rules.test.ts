@@ -50,7 +50,13 @@ describe('diets', () => {
         warns,
         ...sections.flatMap(({ dishes }) => dishes.map(({ name }) => name)),
       ]),
-    ).toEqual([[false, 'Cake'], [false, 'Quiche', 'Cake'], [false, 'Cake'], [false], [true, 'Cake']]);
+    ).toEqual([
+      [false, 'Cake'],
+      [false, 'Main dish · Quiche', 'Cake'],
+      [false, 'Cake'],
+      [false],
+      [true, 'Cake'],
+    ]);
   });
 
   test('a drop-out names a diet only where a guest has it and the section has nothing else for it', () => {
