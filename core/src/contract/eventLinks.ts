@@ -54,6 +54,9 @@ export const eventLinkRoutes = {
       code: linkCode,
       displayName: text(displayNameRule).optional(),
       rsvp: z.enum(RSVP_VALUES).optional(),
+      attempt: id
+        .optional()
+        .meta({ description: 'Random and secret. Sent again within an hour, it gives the same guest.' }),
     }),
     answer: admission,
   },

@@ -9,6 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useClient } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
 import { useOptionalMe } from '@/hooks/useMe';
+import { newId } from '@/utils/newId';
 import { SignInFirst } from './SignInFirst';
 import { useAdmission } from './useAdmission';
 
@@ -19,7 +20,8 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
   const replacesGuest = me !== undefined && joinsAs === null;
   const enter = useAdmission();
   const form = useForm({ displayName: displayNameRule });
-  // It stays set until the event has opened, since a second tap would make a second guest.
+  const [attempt] = useState(newId);
+  // It stays set until the event has opened.
   const [sending, setSending] = useState<RsvpValue | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -28,7 +30,9 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
     if (!name || sending) return;
     setSending(rsvp);
     setProblem(null);
-    const outcome = await client.call('POST /auth/guest', { body: { code, rsvp, ...name } }, ['bring']);
+    const outcome = await client.call('POST /auth/guest', { body: { code, rsvp, attempt, ...name } }, [
+      'bring',
+    ]);
     if (outcome.ok) return enter(outcome.value, rsvp === 'declined' ? 'rsvp' : 'bring');
     setSending(null);
     if (joinsAs !== null || !form.refuse(outcome.failure)) setProblem(outcome.failure.message);

@@ -14,6 +14,25 @@ const tryJoin = (code, from = world.anonymous, body = {}) =>
   outcome(from.send('POST', '/auth/guest', { code, displayName: 'Jo', ...body }));
 const preview = (code, from = world.anonymous) => from.get(`/auth/event-links/${code}`);
 
+test('a join that is sent again after a lost answer makes one guest, whose id opens nothing', async () => {
+  const event = await party();
+  const enter = async (attempt) =>
+    (
+      await world.anonymous.post('/auth/guest', {
+        code: event.code,
+        displayName: 'Jo',
+        rsvp: 'going',
+        attempt,
+      })
+    ).user.id;
+  const attempt = randomUUID();
+  const [id, again] = await Promise.all([enter(attempt), enter(attempt)]);
+  expect([again, await answers(event)]).toEqual([id, [[id, 'going']]]);
+  expect(await enter(id)).not.toBe(id);
+  world.advance(HOUR);
+  expect(await enter(attempt)).not.toBe(id);
+});
+
 describe('the link', () => {
   test('is off until the host turns it on, and can be read again', async () => {
     const maya = await world.member('Maya');

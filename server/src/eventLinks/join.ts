@@ -1,5 +1,7 @@
+import { hash } from 'node:crypto';
+import { HOUR } from '@social-plans/core';
 import type { Admission, EventInvitation, ParsedBody } from '@social-plans/core/contract';
-import { createUser } from '../accounts/users';
+import { createUser, userById, type User } from '../accounts/users';
 import { requireAnswerOpen, requireUpcoming, type EventRow } from '../events/access';
 import { addGuests } from '../events/guests';
 import { recordRsvp } from '../events/rsvp';
@@ -37,23 +39,34 @@ export async function previewEventLink(
   };
 }
 
+/** The id is a hash of the attempt, so a visitor whose answer was lost finds their guest again, and nobody else can. */
+async function guestOfAttempt(ctx: Writer, attempt: string | undefined, displayName: string): Promise<User> {
+  if (!attempt) return createUser(ctx, 'guest', displayName);
+  const id = hash('sha256', attempt).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  const earlier = await userById(ctx, id);
+  if (!earlier) return createUser(ctx, 'guest', displayName, id);
+  return earlier.kind === 'guest' && ctx.now - earlier.createdAt < HOUR
+    ? earlier
+    : createUser(ctx, 'guest', displayName);
+}
+
 /** `token` is the one that `viewer` came from. A session that can be used goes on as it is. */
 export async function joinByLink(
   ctx: Writer,
-  { code, displayName, rsvp }: ParsedBody<'POST /auth/guest'>,
+  { code, displayName, rsvp, attempt }: ParsedBody<'POST /auth/guest'>,
   viewer: Viewer | null,
   token: string | undefined,
 ): Promise<Admission> {
   const caller = await userOfSession(ctx, viewer);
   const event = await eventByLink(ctx, code);
   const known = reaches(viewer, event.id) ? caller : undefined;
-  const place = known && (await placeUnlessRemoved(ctx, event, known.id));
-  if (!place) requireUpcoming(event, ctx.now);
   if (!known && !displayName)
     throw badInput('displayName', 'Type your name, so that the host knows who you are');
 
-  const user = known ?? (await createUser(ctx, 'guest', displayName));
+  const user = known ?? (await guestOfAttempt(ctx, attempt, displayName!));
+  const place = await placeUnlessRemoved(ctx, event, user.id);
   if (!place) {
+    requireUpcoming(event, ctx.now);
     await addGuests(ctx, event.id, [user.id], 'link');
     await notify(ctx, [event.managerId], {
       kind: 'event.joined',
