@@ -15,6 +15,8 @@ export const offlineBanner = (page) => page.getByText('Offline — changes will 
 /** The signal goes and the app restarts. */
 export async function restartOffline(page) {
   await page.context().setOffline(true);
+  // Chromium's offline mode can let a request through from a page that is being unloaded.
+  await page.evaluate(() => void (window.fetch = () => Promise.reject(new TypeError('No signal'))));
   await page.reload();
   await expect(offlineBanner(page)).toBeVisible();
 }
