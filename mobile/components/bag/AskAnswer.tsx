@@ -1,7 +1,7 @@
 import type { BringItem } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
+import { NoYesButtons } from '@/components/ui/NoYesButtons';
 import { useClient } from '@/hooks/useClient';
 import { useMe } from '@/hooks/useMe';
 import { claimedByGuest, claimItem, dropAsk } from '@/store/features/bring';
@@ -15,18 +15,11 @@ export function AskAnswer({ item }: { item: BringItem }): ReactNode {
   const quantity = claimedByGuest(item, userId) + ask.quantity;
   return (
     <Inline>
-      <Button
-        small
-        kind="secondary"
-        label="No"
-        aria-label={`No, I can't bring ${item.label}`}
-        onPress={() => void submit(dropAsk, { item, userId })}
-      />
-      <Button
-        small
-        label="Yes"
-        aria-label={`Yes, I'll bring ${item.label}`}
-        onPress={() => void submit(claimItem, { item, quantity })}
+      <NoYesButtons
+        noLabel={`No, I can't bring ${item.label}`}
+        yesLabel={`Yes, I'll bring ${item.label}`}
+        onNo={() => void submit(dropAsk, { item, userId })}
+        onYes={() => void submit(claimItem, { item, quantity })}
       />
     </Inline>
   );

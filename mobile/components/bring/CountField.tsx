@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
-import { IconDisc } from '@/components/ui/IconDisc';
-import { Inline } from '@/components/ui/Inline';
-import { Txt } from '@/components/ui/Txt';
+import { StepperRow } from '@/components/ui/StepperRow';
 import { MIN_TARGET, typeface } from '@/constants/theme';
 import { countProblem, typedCount, type CountRange } from './counts';
 
@@ -29,17 +27,13 @@ export function CountField({ label, initial, range, onChange }: Props): ReactNod
     type(String(Math.min(max, Math.max(min, Math.round((value || 0) / step) * step + by))));
   return (
     <>
-      <Inline>
-        <Txt variant="row" style={styles.label}>
-          {label}
-        </Txt>
-        <IconDisc
-          icon="remove"
-          label={`${label}: fewer`}
-          ground="field"
-          disabled={value <= min}
-          onPress={() => move(-step)}
-        />
+      <StepperRow
+        label={label}
+        value={value}
+        min={min}
+        max={max}
+        onStep={(direction) => move(direction * step)}
+      >
         <Field
           bare
           label={label}
@@ -50,21 +44,13 @@ export function CountField({ label, initial, range, onChange }: Props): ReactNod
           onChangeText={type}
           style={styles.number}
         />
-        <IconDisc
-          icon="add"
-          label={`${label}: more`}
-          ground="field"
-          disabled={value >= max}
-          onPress={() => move(step)}
-        />
-      </Inline>
+      </StepperRow>
       <ErrorText>{countProblem(value, range)}</ErrorText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
   number: {
     width: 64,
     minHeight: MIN_TARGET,

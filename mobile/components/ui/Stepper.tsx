@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconDisc } from './IconDisc';
-import { Inline } from './Inline';
+import { StepperRow } from './StepperRow';
 import { Txt } from './Txt';
 
 interface Props {
@@ -15,29 +14,20 @@ interface Props {
 
 export function Stepper({ label, value, min, max, step = 1, onChange }: Props): ReactNode {
   return (
-    <Inline>
-      <Txt variant="row" style={styles.label}>
-        {label}
-      </Txt>
-      <IconDisc
-        icon="remove"
-        label={`${label}: fewer`}
-        ground="field"
-        disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
-      />
+    <StepperRow
+      label={label}
+      value={value}
+      min={min}
+      max={max}
+      onStep={(direction) =>
+        onChange(direction < 0 ? Math.max(min, value - step) : Math.min(max, value + step))
+      }
+    >
       <Txt variant="title" aria-live="polite" style={styles.value}>
         {value}
       </Txt>
-      <IconDisc
-        icon="add"
-        label={`${label}: more`}
-        ground="field"
-        disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
-      />
-    </Inline>
+    </StepperRow>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, value: { minWidth: 32, textAlign: 'center' } });
+const styles = StyleSheet.create({ value: { minWidth: 32, textAlign: 'center' } });
