@@ -1,4 +1,3 @@
-import fastifyHelmet from '@fastify/helmet';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastifySwagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -8,6 +7,7 @@ import { handlers } from './handlers';
 import type { Services } from './http/context';
 import { replyWithError } from './http/errorReplies';
 import { mountHandlers } from './http/mount';
+import { protectPages } from './http/pagePolicy';
 import { notFound } from './http/refusals';
 import { serveWebApp } from './http/webApp';
 import { serveSockets } from './live/sockets';
@@ -22,30 +22,8 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-async function protectPages(app: FastifyInstance, overHttps: boolean): Promise<void> {
-  await app.register(fastifyHelmet, {
-    // A phone on the local network uses plain HTTP, which these would break.
-    strictTransportSecurity: overHttps,
-    crossOriginOpenerPolicy: false,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        connectSrc: ["'self'", 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
-}
-
 export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
-  const { LOG_LEVEL, TRUST_PROXY, PUBLIC_URL } = services.settings;
+  const { LOG_LEVEL, TRUST_PROXY } = services.settings;
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: TRUST_PROXY,
@@ -80,7 +58,7 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   mountHandlers(app, services, handlers);
   await app.register(async (pages) => {
-    await protectPages(pages, PUBLIC_URL?.startsWith('https:') ?? false);
+    await protectPages(pages, services.settings);
     await serveWebApp(pages, webRoot);
   });
   return app;

@@ -9,7 +9,7 @@ import { dropIdleSessions } from './http/sessions';
 const jobs: ((ctx: Writer) => Promise<void>)[] = [sendBringReminders, dropOldReceipts, dropIdleSessions];
 
 export async function runJobs(services: Services, log: FastifyBaseLogger): Promise<void> {
-  for (const job of jobs) {
+  for (const job of [...jobs, ...services.followers.flatMap(({ everyMinute }) => everyMinute ?? [])]) {
     await inTransaction(services, job).catch(({ stack }: Error) =>
       log.error({ stack }, 'A scheduled job failed'),
     );

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { openDatabase } from './db/open';
+import { followers } from './followers';
 import type { Services } from './http/context';
 import { scheduleJobs } from './jobs';
 import { SetupError, type Settings } from './settings';
@@ -37,7 +38,13 @@ export async function startServer(
   clock: () => number = Date.now,
 ): Promise<RunningServer> {
   const database = await openDatabase(settings);
-  const services: Services = { database, settings, clock, publicUrl: () => settings.PUBLIC_URL ?? url };
+  const services: Services = {
+    database,
+    settings,
+    clock,
+    followers,
+    publicUrl: () => settings.PUBLIC_URL ?? url,
+  };
   const app = await buildApp(services, WEB_ROOT);
   const url = await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error) => {
     await database.close();

@@ -1,29 +1,65 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { bringRoutes } from './bring';
+import { busyRoutes } from './busy';
+import { calendarRoutes } from './calendar';
+import { chatRoutes } from './chat';
+import { circleRoutes } from './circles';
+import { communityRoutes } from './communities';
+import { costRoutes } from './costs';
 import { eventLinkRoutes } from './eventLinks';
 import { eventRoutes } from './events';
 import { friendRoutes } from './friends';
+import { groupRoutes } from './groups';
+import { ideaRoutes } from './ideas';
+import { identityRoutes } from './identities';
 import { inboxRoutes } from './inbox';
+import { photoRoutes } from './photos';
 import { planRoutes } from './plans';
+import { statusRoutes } from './statuses';
+import { todoRoutes } from './todos';
 
 export * from './accounts';
 export * from './bring';
+export * from './busy';
+export * from './calendar';
+export * from './chat';
+export * from './circles';
 export * from './common';
+export * from './communities';
+export * from './costs';
 export * from './eventLinks';
 export * from './events';
 export * from './friends';
+export * from './groups';
+export * from './ideas';
+export * from './identities';
 export * from './inbox';
+export * from './photos';
 export * from './plans';
+export * from './statuses';
+export * from './todos';
 
 export const routes = {
   ...accountRoutes,
   ...bringRoutes,
+  ...busyRoutes,
+  ...calendarRoutes,
+  ...chatRoutes,
+  ...circleRoutes,
+  ...communityRoutes,
+  ...costRoutes,
   ...eventLinkRoutes,
   ...eventRoutes,
   ...friendRoutes,
+  ...groupRoutes,
+  ...ideaRoutes,
+  ...identityRoutes,
   ...inboxRoutes,
+  ...photoRoutes,
   ...planRoutes,
+  ...statusRoutes,
+  ...todoRoutes,
 };
 
 type Routes = typeof routes;

@@ -13,6 +13,14 @@ const CHOICES: { title: string; caption: string; icon: IconName; href: Href }[] 
     href: '/plan/new',
   },
   { title: 'Event', caption: 'You already know the date', icon: 'calendar-outline', href: '/event/new' },
+  { title: 'Idea', caption: 'See who likes it before you plan', icon: 'bulb-outline', href: '/idea/new' },
+  { title: 'Status', caption: 'Tell friends when you are free', icon: 'happy-outline', href: '/status' },
+  {
+    title: 'To-do',
+    caption: 'For you, a friend or whoever claims it',
+    icon: 'checkbox-outline',
+    href: '/todo/new',
+  },
 ];
 
 export function CreateSheet({ onClose }: { onClose(): void }): ReactNode {

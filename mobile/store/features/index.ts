@@ -1,8 +1,20 @@
 // Loads every definition at the start, because the outbox may hold a write from any screen.
 import './account';
 import './bring';
+import './busy';
+import './calendar';
+import './chat';
+import './circles';
+import './communities';
+import './costs';
 import './eventLinks';
 import './events';
 import './friends';
+import './groups';
+import './ideas';
+import './identities';
 import './inbox';
+import './photos';
 import './plans';
+import './statuses';
+import './todos';

@@ -1,13 +1,29 @@
 import type { Topic } from '@social-plans/core';
+import type { Row } from '../db/tables';
 import type { Database, Db } from '../db/types';
 import { sendHints } from '../live/hints';
 import type { Settings } from '../settings';
+
+/** How a feature follows what happens in others. Each runs inside the transaction of what it follows. */
+export interface Follower {
+  /** Runs while the user's friendships and profile still stand. */
+  accountErased?(ctx: Writer, userId: string): Promise<void>;
+  unfriended?(ctx: Writer, oneId: string, otherId: string): Promise<void>;
+  joinedGroup?(ctx: Writer, group: Row<'groups'>, userId: string): Promise<void>;
+  /** They left or were removed, and are no longer a member when this runs. */
+  leftGroup?(ctx: Writer, group: Row<'groups'>, userId: string): Promise<void>;
+  /** Runs while the group's row and its last membership still stand. */
+  groupDeleted?(ctx: Writer, group: Row<'groups'>): Promise<void>;
+  /** A scheduled job with a transaction of its own, safe to run twice and from two processes. */
+  everyMinute?(ctx: Writer): Promise<void>;
+}
 
 /** What lives as long as the server. */
 export interface Services {
   database: Database;
   settings: Settings;
   clock: () => number;
+  followers: Follower[];
   /** Where links point, without a trailing slash. */
   publicUrl: () => string;
 }
@@ -59,4 +75,11 @@ export async function inTransaction<Result>(
   });
   for (const action of followUps) action();
   return result;
+}
+
+export async function tellFollowers(
+  { services }: Writer,
+  news: (follower: Follower) => Promise<void> | undefined,
+): Promise<void> {
+  for (const follower of services.followers) await news(follower);
 }

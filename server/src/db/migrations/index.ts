@@ -4,6 +4,17 @@ import events from './002-events';
 import bring from './003-bring';
 import plans from './004-plans';
 import eventLinks from './005-eventLinks';
+import circles from './006-circles';
+import groups from './007-groups';
+import photos from './008-photos';
+import ideas from './009-ideas';
+import statuses from './010-statuses';
+import busy from './011-busy';
+import costs from './012-costs';
+import todos from './013-todos';
+import identities from './014-identities';
+import chat from './015-chat';
+import communities from './016-communities';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +23,15 @@ export const migrations: Record<string, Migration> = {
   '003-bring': bring,
   '004-plans': plans,
   '005-eventLinks': eventLinks,
+  '006-circles': circles,
+  '007-groups': groups,
+  '008-photos': photos,
+  '009-ideas': ideas,
+  '010-statuses': statuses,
+  '011-busy': busy,
+  '012-costs': costs,
+  '013-todos': todos,
+  '014-identities': identities,
+  '015-chat': chat,
+  '016-communities': communities,
 };

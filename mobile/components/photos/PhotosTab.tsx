@@ -1,0 +1,6 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+
+export function PhotosTab(_: { event: EventDetail }): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type BusyTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CostTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type StatusTables = Record<never, never>;

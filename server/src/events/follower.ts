@@ -1,0 +1,3 @@
+import type { Follower } from '../http/context';
+
+export const eventFollower: Follower = {};

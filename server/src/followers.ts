@@ -1,0 +1,28 @@
+import { busyFollower } from './busy/follower';
+import { chatFollower } from './chat/follower';
+import { circleFollower } from './circles/follower';
+import { communityFollower } from './communities/follower';
+import { costFollower } from './costs/follower';
+import { eventFollower } from './events/follower';
+import { groupFollower } from './groups/follower';
+import type { Follower } from './http/context';
+import { ideaFollower } from './ideas/follower';
+import { photoFollower } from './photos/follower';
+import { planFollower } from './plans/follower';
+import { statusFollower } from './statuses/follower';
+import { todoFollower } from './todos/follower';
+
+export const followers: Follower[] = [
+  busyFollower,
+  chatFollower,
+  circleFollower,
+  communityFollower,
+  costFollower,
+  eventFollower,
+  groupFollower,
+  ideaFollower,
+  photoFollower,
+  planFollower,
+  statusFollower,
+  todoFollower,
+];

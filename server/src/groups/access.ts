@@ -1,0 +1,53 @@
+import { precompiled } from '../db/precompiled';
+import type { Row } from '../db/tables';
+import type { ReadContext, Reader } from '../http/context';
+import { parentLoader } from '../http/parents';
+import { forbidden, notFound } from '../http/refusals';
+
+export type GroupRow = Row<'groups'>;
+
+/** A group that the caller belongs to, with their place in it. */
+export interface GroupAccess {
+  group: GroupRow;
+  membership: Row<'memberships'>;
+}
+
+export const groupById = parentLoader('groups');
+
+const activeMembership = precompiled((db, { groupId, userId }: { groupId: string; userId: string }) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .where('state', '=', 'active'),
+);
+
+export async function membershipIn(
+  { db }: Reader,
+  groupId: string,
+  userId: string,
+): Promise<Row<'memberships'> | undefined> {
+  return (await activeMembership(db, { groupId, userId }))[0];
+}
+
+export async function groupAsMember(ctx: ReadContext, groupId: string): Promise<GroupAccess> {
+  const group = await groupById(ctx, groupId);
+  const membership = group && (await membershipIn(ctx, groupId, ctx.me.id));
+  if (group && membership) return { group, membership };
+  throw group?.visibility === 'public' ? forbidden('Join the group first') : notFound('group');
+}
+
+export async function groupAsAdmin(ctx: ReadContext, groupId: string): Promise<GroupAccess> {
+  const access = await groupAsMember(ctx, groupId);
+  if (access.membership.role !== 'admin') throw forbidden('Only an admin of the group can do that');
+  return access;
+}
+
+const memberIds = precompiled((db, { groupId }: { groupId: string }) =>
+  db.selectFrom('memberships').select('userId').where('groupId', '=', groupId).where('state', '=', 'active'),
+);
+
+export async function memberIdsOf({ db }: Reader, groupId: string): Promise<string[]> {
+  return (await memberIds(db, { groupId })).map(({ userId }) => userId);
+}

@@ -1,0 +1,3 @@
+import type { Handler } from '../http/handlers';
+
+export const photoHandlers: Handler[] = [];
