@@ -55,6 +55,8 @@ export const eventAnswer = eventBasics.extend({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   guests: z.array(guest),
+  /** A public group's event, whose place, description and guests come only with going or maybe. */
+  outline: z.boolean().optional(),
 });
 export type EventDetail = z.output<typeof eventAnswer>;
 
@@ -75,7 +77,24 @@ const editable = z.object({
   timeZone,
   placeName: optionalText(placeRule),
   description: optionalText(descriptionRule),
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
 });
+
+const wholePin = z.refine<{ lat?: number | null; lng?: number | null }>(
+  ({ lat, lng }) => typeof lat === typeof lng,
+  'lat and lng go together',
+);
+
+const groupEvent = eventBasics.pick({
+  id: true,
+  host: true,
+  title: true,
+  startsAt: true,
+  endsAt: true,
+  myRsvp: true,
+});
+export type GroupEvent = z.output<typeof groupEvent>;
 
 export const eventRoutes = {
   'GET /events': {
@@ -83,15 +102,22 @@ export const eventRoutes = {
     query: z.object({ when: z.enum(['upcoming', 'past']).default('upcoming'), ...pageQuery }),
     answer: z.object({ events: z.array(eventSummary), ...pageAnswer }),
   },
+  'GET /groups/:id/events': {
+    summary: "A group's upcoming events, soonest first",
+    query: z.object(pageQuery),
+    answer: z.object({ events: z.array(groupEvent), ...pageAnswer }),
+  },
   'POST /events': {
     summary: 'Make an event for a date that is already known',
-    body: editable.extend({ id: id.optional(), guestIds: idList(MAX_GUESTS).optional() }).check(validSpan),
+    body: editable
+      .extend({ id: id.optional(), guestIds: idList(MAX_GUESTS).optional(), groupId: id.nullish() })
+      .check(validSpan, wholePin),
     answer: eventAnswer,
   },
   'GET /events/:id': { summary: 'An event with its guests', answer: eventAnswer },
   'PATCH /events/:id': {
     summary: 'Edit an event. Fields left out, the time zone among them, stay as they are.',
-    body: editable.partial(),
+    body: editable.partial().check(wholePin),
     answer: eventAnswer,
   },
   'POST /events/:id/cancel': { summary: 'Cancel an event', answer: eventAnswer },

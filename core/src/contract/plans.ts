@@ -74,8 +74,15 @@ export const planRoutes = {
     answer: z.object({ plans: z.array(planAnswer), ...pageAnswer }),
   },
   'POST /plans': {
-    summary: 'Propose times to friends',
-    body: wording.extend({ id: id.optional(), inviteeIds: idList(MAX_INVITEES), timeZone, slots: newSlots }),
+    summary: 'Propose times to friends or a group. With `ideaId`, that idea of mine becomes this plan.',
+    body: wording.extend({
+      id: id.optional(),
+      inviteeIds: idList(MAX_INVITEES).default([]),
+      groupId: id.nullish(),
+      ideaId: id.nullish(),
+      timeZone,
+      slots: newSlots,
+    }),
     answer: planAnswer,
   },
   'GET /plans/:id': { summary: 'A plan with its times and votes', answer: planAnswer },

@@ -12,7 +12,7 @@ import { notify } from '../inbox/notify';
 import { reaches, userOfSession } from './callers';
 import { eventByLink } from './eventLink';
 import { describeInvitation } from './invitation';
-import { placeOf, type Place } from './places';
+import { isKeptOut, placeOf, type Place } from './places';
 
 export function keptOut(): Refusal {
   return new Refusal(403, 'removed', 'The host took you off the guest list. Only they can put you back.');
@@ -20,8 +20,8 @@ export function keptOut(): Refusal {
 
 async function placeUnlessRemoved(ctx: Reader, event: EventRow, userId: string): Promise<Place | undefined> {
   const place = await placeOf(ctx, event.id, userId);
-  if (place?.removed) throw keptOut();
-  return place;
+  if (isKeptOut(place)) throw keptOut();
+  return place?.removed ? undefined : place;
 }
 
 export async function previewEventLink(

@@ -4,6 +4,10 @@ import type { Reader } from '../http/context';
 /** Someone's row on an event's guest list. It outlives their removal. */
 export type Place = Row<'eventGuests'>;
 
+export function isKeptOut(place: Place | undefined): boolean {
+  return place?.removed === 1 && place.rsvp === null;
+}
+
 export function placeOf({ db }: Reader, eventId: string, userId: string): Promise<Place | undefined> {
   return db
     .selectFrom('eventGuests')

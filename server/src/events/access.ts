@@ -25,12 +25,17 @@ const guestRow = precompiled((db, { eventId, userId }: { eventId: string; userId
     .where('removed', '=', 0),
 );
 
-export async function eventAsGuest(ctx: ReadContext, eventId: string): Promise<EventAccess> {
+export async function eventIfGuest(ctx: ReadContext, eventId: string): Promise<EventAccess | undefined> {
   const inScope = (ctx.me.onlyEventId ?? eventId) === eventId;
   const event = inScope ? await loadEvent(ctx, eventId) : undefined;
   const [guest] = event ? await guestRow(ctx.db, { eventId, userId: ctx.me.id }) : [];
-  if (!event || !guest) throw notFound('event');
-  return { event, guest, canManage: event.managerId === ctx.me.id };
+  return event && guest && { event, guest, canManage: event.managerId === ctx.me.id };
+}
+
+export async function eventAsGuest(ctx: ReadContext, eventId: string): Promise<EventAccess> {
+  const access = await eventIfGuest(ctx, eventId);
+  if (!access) throw notFound('event');
+  return access;
 }
 
 export async function eventAsHost(ctx: ReadContext, eventId: string): Promise<EventAccess> {

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../db/tables';
 import type { WriteContext } from '../http/context';
-import { addGuests } from './guests';
 
 type NewEvent = Omit<Insertable<Tables['events']>, 'id' | 'hostId' | 'managerId' | 'createdAt'> & {
   id?: string;
 };
 
-/** Makes an event with me as its host, going, and returns its id. Telling the guests is left to the caller. */
-export async function insertEvent(ctx: WriteContext, fields: NewEvent, guestIds: string[]): Promise<string> {
+/** Makes an event with me as its host, going, and returns its id. Adding the guests is left to the caller. */
+export async function insertEvent(ctx: WriteContext, fields: NewEvent): Promise<string> {
   const { db, me, now } = ctx;
   const eventId = fields.id ?? randomUUID();
   await db
@@ -21,7 +20,6 @@ export async function insertEvent(ctx: WriteContext, fields: NewEvent, guestIds:
     // A moment earlier than the guests, so that the host heads the list.
     .values({ eventId, userId: me.id, via: 'invite', rsvp: 'going', answeredAt: now, createdAt: now - 1 })
     .execute();
-  await addGuests(ctx, eventId, guestIds, 'invite');
   ctx.hint([me.id], `event:${eventId}`);
   return eventId;
 }

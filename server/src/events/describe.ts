@@ -3,6 +3,7 @@ import type { EventDetail, Guest } from '@social-plans/core/contract';
 import { userById } from '../accounts/users';
 import type { ReadContext } from '../http/context';
 import { eventAsGuest, stateOf, type EventAccess } from './access';
+import type { EventOutline } from './groupEvents';
 import { guestsOf, type GuestWithName } from './guests';
 
 function describeGuest(row: GuestWithName, viewerId: string, canManage: boolean): Guest {
@@ -16,23 +17,31 @@ function describeGuest(row: GuestWithName, viewerId: string, canManage: boolean)
   };
 }
 
+const WITHHELD = { outline: true, placeName: null, description: null, lat: null, lng: null, guests: [] };
+
 export async function describeEvent(
   ctx: ReadContext,
-  { event, guest, canManage }: EventAccess,
+  access: EventAccess | EventOutline,
 ): Promise<EventDetail> {
+  const { event } = access;
   const guests = await guestsOf(ctx, event.id);
   const host = guests.find(({ userId }) => userId === event.hostId) ?? {
     ...(await userById({ ...ctx, writing: false }, event.hostId))!,
     userId: event.hostId,
   };
-  return {
+  const facts = {
     ...event,
     ...isoSpan(event),
     host,
-    canManage,
     state: stateOf(event, ctx.now),
-    myRsvp: guest.rsvp,
     headcount: headcountOf(guests),
+  };
+  if (!access.guest) return { ...facts, ...WITHHELD, canManage: false, myRsvp: access.myRsvp };
+  const { guest, canManage } = access;
+  return {
+    ...facts,
+    canManage,
+    myRsvp: guest.rsvp,
     guests: guests.map((each) => describeGuest(each, ctx.me.id, canManage)),
   };
 }

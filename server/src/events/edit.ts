@@ -4,7 +4,7 @@ import type { WriteContext } from '../http/context';
 import { badInput } from '../http/refusals';
 import { notify } from '../inbox/notify';
 import { requireUpcoming, type EventRow } from './access';
-import { guestsOf, hintEventChanged } from './guests';
+import { guestsOf, hintOutlineChanged } from './guests';
 
 /** Tells those who are counting on the event: the guests who said going or maybe. */
 async function tellExpected(
@@ -35,7 +35,7 @@ export async function editEvent(
     .where('id', '=', event.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await hintEventChanged(ctx, event.id);
+  await hintOutlineChanged(ctx, event);
 
   const moves = [
     (span.startsAt !== event.startsAt || span.endsAt !== event.endsAt) &&
@@ -52,6 +52,6 @@ export async function callOffEvent(ctx: WriteContext, event: EventRow): Promise<
   if (event.cancelled === 1) return;
   requireUpcoming(event, ctx.now);
   await ctx.db.updateTable('events').set({ cancelled: 1 }).where('id', '=', event.id).execute();
-  await hintEventChanged(ctx, event.id);
+  await hintOutlineChanged(ctx, event);
   await tellExpected(ctx, event.id, 'event.cancelled', `cancelled ${event.title}`);
 }

@@ -2,6 +2,7 @@ import { MAX_GUESTS, type Topic } from '@social-plans/core';
 import { PERSON_COLUMNS } from '../accounts/users';
 import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/tables';
+import { memberIdsOf } from '../groups/access';
 import type { Reader, Writer } from '../http/context';
 import { overLimit } from '../http/refusals';
 
@@ -39,6 +40,15 @@ export async function hintEventChanged(ctx: Writer, eventId: string): Promise<vo
   ctx.hint(await guestIdsOf(ctx, eventId), ...eventTopics(eventId));
 }
 
+/** Also reaches the members of its group who are not guests, since they see its title and time. */
+export async function hintOutlineChanged(
+  ctx: Writer,
+  { id, groupId }: Pick<Row<'events'>, 'id' | 'groupId'>,
+): Promise<void> {
+  await hintEventChanged(ctx, id);
+  if (groupId) ctx.hint(await memberIdsOf(ctx, groupId), `event:${id}`);
+}
+
 /** Adds those who are not guests now, removed ones included, and returns them. The event must be locked. */
 export async function addGuests(
   ctx: Writer,
@@ -49,12 +59,13 @@ export async function addGuests(
   const present = new Set(await guestIdsOf(ctx, eventId));
   const added = userIds.filter((userId) => !present.has(userId));
   if (added.length === 0) return added;
-  if (present.size + added.length > MAX_GUESTS)
+  // A group has a limit of its own, and a full event must not stop someone from joining it.
+  if (via !== 'group' && present.size + added.length > MAX_GUESTS)
     throw overLimit(`An event can have up to ${MAX_GUESTS} guests`);
   await ctx.db
     .insertInto('eventGuests')
     .values(added.map((userId) => ({ eventId, userId, via, createdAt: ctx.now })))
-    .onConflict((clash) => clash.columns(['eventId', 'userId']).doUpdateSet({ removed: 0, via }))
+    .onConflict((clash) => clash.columns(['eventId', 'userId']).doUpdateSet({ removed: 0, rsvp: null, via }))
     .execute();
   ctx.hint([...present, ...added], ...eventTopics(eventId));
   return added;

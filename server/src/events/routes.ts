@@ -1,25 +1,20 @@
 import { afterGuestRemoved } from '../eventLinks/removal';
 import { onlyFriends } from '../friends/queries';
+import { groupAsMember } from '../groups/access';
 import type { WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { forbidden } from '../http/refusals';
 import { notify } from '../inbox/notify';
-import {
-  eventAsGuest,
-  eventAsHost,
-  guestActedFor,
-  loadEvent,
-  presentGuest,
-  requireAnswerOpen,
-  requireUpcoming,
-} from './access';
+import { eventAsHost, loadEvent, presentGuest, requireUpcoming } from './access';
+import { takeAnswer } from './answer';
 import { insertEvent } from './create';
 import { describeEvent, describeEventById } from './describe';
 import { latestDiets } from './diets';
 import { callOffEvent, editEvent } from './edit';
+import { eventAsGuestOrMember, pageOfGroupEvents, seatMembers } from './groupEvents';
 import { addGuests } from './guests';
 import { pageOfEvents } from './list';
-import { dropGuest, recordRsvp } from './rsvp';
+import { dropGuest } from './rsvp';
 
 function tellInvited(ctx: WriteContext, userIds: string[], eventId: string, title: string): Promise<void> {
   const text = `invited you to ${title}`;
@@ -32,21 +27,27 @@ export const eventHandlers: Handler[] = [
     access: myself,
     run: (ctx, _me, { query }) => pageOfEvents(ctx, query),
   }),
+  read('GET /groups/:id/events', {
+    access: (ctx, { params }) => groupAsMember(ctx, params.id),
+    run: (ctx, { group }, { query }) => pageOfGroupEvents(ctx, group.id, query.cursor),
+  }),
   write('POST /events', {
     limits: [{ most: 200, minutes: 60 }],
-    access: myself,
-    async run(ctx, me, { body: { guestIds = [], ...fields } }) {
+    access: (ctx, { body }) => (body.groupId ? groupAsMember(ctx, body.groupId) : null),
+    async run(ctx, inGroup, { body: { guestIds = [], ...fields } }) {
       const earlier = fields.id ? await loadEvent(ctx, fields.id) : undefined;
-      if (earlier?.hostId === me.id) return describeEventById(ctx, earlier.id);
+      if (earlier?.hostId === ctx.me.id) return describeEventById(ctx, earlier.id);
       const invited = await onlyFriends(ctx, guestIds);
-      const eventId = await insertEvent(ctx, fields, invited);
-      await tellInvited(ctx, invited, eventId, fields.title);
+      const eventId = await insertEvent(ctx, fields);
+      const memberIds = inGroup ? await seatMembers(ctx, eventId, inGroup.group) : [];
+      await addGuests(ctx, eventId, invited, 'invite');
+      await tellInvited(ctx, [...invited, ...memberIds], eventId, fields.title);
       return describeEventById(ctx, eventId);
     },
   }),
   read('GET /events/:id', {
     openToGuests: true,
-    access: (ctx, { params }) => eventAsGuest(ctx, params.id),
+    access: (ctx, { params }) => eventAsGuestOrMember(ctx, params.id),
     run: describeEvent,
   }),
   write('PATCH /events/:id', {
@@ -84,12 +85,8 @@ export const eventHandlers: Handler[] = [
   }),
   write('POST /events/:id/rsvp', {
     openToGuests: true,
-    access: (ctx, { params }) => eventAsGuest(ctx, params.id),
-    async run(ctx, access, { body }) {
-      const guest = await guestActedFor(ctx, access, body.userId);
-      requireAnswerOpen(access.event, guest.rsvp, body.value, ctx.now);
-      await recordRsvp(ctx, access.event, guest.userId, body);
-    },
+    access: (ctx, { params }) => eventAsGuestOrMember(ctx, params.id),
+    run: (ctx, access, { body }) => takeAnswer(ctx, access, body),
   }),
   read('GET /me/diets', { openToGuests: true, access: myself, run: latestDiets }),
 ];

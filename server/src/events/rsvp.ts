@@ -48,3 +48,13 @@ export async function dropGuest(ctx: Writer, event: EventRow, userId: string): P
   ctx.hint([userId], ...eventTopics(event.id));
   await hintEventChanged(ctx, event.id);
 }
+
+/** Ends the place that a group gave someone, in a way that lets them come back. The event must be locked. */
+export async function stepOut(ctx: Writer, event: EventRow, userId: string): Promise<void> {
+  await dropGuest(ctx, event, userId);
+  await ctx.db
+    .updateTable('eventGuests')
+    .set({ rsvp: 'declined' })
+    .where((eb) => eb.and({ eventId: event.id, userId }))
+    .execute();
+}

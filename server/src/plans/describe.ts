@@ -18,7 +18,7 @@ function indexBy<Item>(items: Item[], keyOf: (item: Item) => string): (key: stri
 export async function describePlans({ db, now }: Reader, plans: PlanRow[]): Promise<TalliedPlan[]> {
   if (plans.length === 0) return [];
   const planIds = plans.map(({ id }) => id);
-  // Votes first: people only join, so every vote read here belongs to someone read below.
+  // Votes first, so that none is read from someone who joined after the people were.
   const votes = await db
     .selectFrom('votes')
     .innerJoin('planSlots', 'planSlots.id', 'votes.slotId')

@@ -1,9 +1,22 @@
 import { RSVP_FOR_VOTE, VOTE_VALUES } from '@social-plans/core/plans';
 import { insertEvent } from '../events/create';
+import { seatMembers } from '../events/groupEvents';
+import { addGuests } from '../events/guests';
+import { groupById } from '../groups/access';
 import type { WriteContext } from '../http/context';
 import type { PlanRow } from './access';
 import { hintPlanChanged, tellVoters, voterIdsOf } from './people';
 import type { SlotRow } from './slots';
+
+async function interestedIn({ db }: WriteContext, slotId: string): Promise<string[]> {
+  const votes = await db
+    .selectFrom('votes')
+    .select('userId')
+    .where('slotId', '=', slotId)
+    .where('value', '!=', 'no')
+    .execute();
+  return votes.map(({ userId }) => userId);
+}
 
 /** The organizer is left out: whoever picks the time hosts it, and starts as going. */
 async function carryVotesOver({ db, me, now }: WriteContext, slotId: string, eventId: string): Promise<void> {
@@ -27,11 +40,22 @@ export async function turnIntoEvent(
   wantedId: string | undefined,
 ): Promise<string> {
   const { id: planId, title, placeName, timeZone, groupId } = plan;
-  const eventId = await insertEvent(
-    ctx,
-    { id: wantedId, planId, groupId, title, placeName, timeZone, startsAt, endsAt },
-    await voterIdsOf(ctx, planId),
+  const group = groupId && (await groupById(ctx, groupId));
+  const eventId = await insertEvent(ctx, {
+    id: wantedId,
+    planId,
+    groupId,
+    title,
+    placeName,
+    timeZone,
+    startsAt,
+    endsAt,
+  });
+  const memberIds = new Set(
+    group ? await seatMembers(ctx, eventId, group, await interestedIn(ctx, slotId)) : [],
   );
+  const invited = (await voterIdsOf(ctx, planId)).filter((userId) => !memberIds.has(userId));
+  await addGuests(ctx, eventId, invited, 'invite');
   await carryVotesOver(ctx, slotId, eventId);
   await ctx.db
     .updateTable('plans')

@@ -31,7 +31,7 @@ export async function tellVoters(
 /** Adds and tells those who are not in the plan yet. The plan must be locked. */
 export async function addInvitees(ctx: WriteContext, plan: PlanRow, userIds: string[]): Promise<void> {
   const present = new Set(await voterIdsOf(ctx, plan.id));
-  const added = userIds.filter((userId) => !present.has(userId));
+  const added = [...new Set(userIds)].filter((userId) => !present.has(userId));
   if (added.length === 0) return;
   if (present.size - 1 + added.length > MAX_INVITEES) {
     throw overLimit(`A plan can have up to ${MAX_INVITEES} invitees`);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TalliedPlan } from '@social-plans/core/contract';
 import { describeEventById } from '../events/describe';
 import { onlyFriends } from '../friends/queries';
+import { groupAsMember, memberIdsOf } from '../groups/access';
 import type { ReadContext, WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { pageOf } from '../http/paging';
@@ -74,8 +75,9 @@ export const planHandlers: Handler[] = [
   }),
   write('POST /plans', {
     limits: NOTIFYING,
-    access: myself,
-    async run(ctx, me, { body: { id = randomUUID(), inviteeIds, slots, ...fields } }) {
+    access: (ctx, { body }) => (body.groupId ? groupAsMember(ctx, body.groupId) : null),
+    async run(ctx, inGroup, { body: { id = randomUUID(), inviteeIds, slots, ...fields } }) {
+      const { me } = ctx;
       const earlier = await planById(ctx, id);
       if (earlier?.organizerId === me.id) return describePlan(ctx, earlier);
       const invited = await onlyFriends(ctx, inviteeIds);
@@ -90,7 +92,10 @@ export const planHandlers: Handler[] = [
         .values({ planId: id, userId: me.id, createdAt: 0 })
         .execute();
       await insertSlots(ctx, id, slots);
-      await addInvitees(ctx, plan, invited);
+      await addInvitees(ctx, plan, [
+        ...invited,
+        ...(inGroup ? await memberIdsOf(ctx, inGroup.group.id) : []),
+      ]);
       return announce(ctx, plan);
     },
   }),

@@ -15,6 +15,7 @@ import todos from './013-todos';
 import identities from './014-identities';
 import chat from './015-chat';
 import communities from './016-communities';
+import plansByGroup from './017-plansByGroup';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '014-identities': identities,
   '015-chat': chat,
   '016-communities': communities,
+  '017-plansByGroup': plansByGroup,
 };

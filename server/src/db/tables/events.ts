@@ -7,7 +7,7 @@ export interface EventTables {
     id: string;
     version: Generated<number>;
     hostId: string;
-    /** Holds the host's powers: the host, until they delete their account. */
+    /** Holds the host's powers: the host, until they delete their account or leave the event's group. */
     managerId: string;
     planId: string | null;
     groupId: string | null;
@@ -32,7 +32,7 @@ export interface EventTables {
     /** A JSON array of diets. */
     diets: Generated<string>;
     dietsShared: Generated<Flag>;
-    /** The row stays, to keep a removed guest out. */
+    /** The row stays, to keep a removed guest out. With a declined `rsvp` they stepped out, and may come back. */
     removed: Generated<Flag>;
     createdAt: number;
   };

@@ -1,0 +1,3 @@
+import { ddl } from './ddl';
+
+export default ddl(`create index "plansByGroup" on "plans" ("groupId", "state")`);
