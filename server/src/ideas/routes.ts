@@ -1,3 +1,94 @@
-import type { Handler } from '../http/handlers';
+import { randomUUID } from 'node:crypto';
+import { DAY } from '@social-plans/core';
+import { ideaTitle, MAX_ACTIVE_IDEAS } from '@social-plans/core/ideas';
+import { myCircle } from '../circles/access';
+import { groupAsMember } from '../groups/access';
+import type { WriteContext } from '../http/context';
+import { myself, read, write, type Handler } from '../http/handlers';
+import { conflict, overLimit } from '../http/refusals';
+import { notify } from '../inbox/notify';
+import { statusesFor } from '../statuses/describe';
+import { hintIdeaChanged, ideaAsAuthor, ideaAsViewer, ideaById, type IdeaRow } from './access';
+import { describeIdea } from './describe';
+import { ideasFor, liveIdeas, pageOfIdeas } from './feed';
 
-export const ideaHandlers: Handler[] = [];
+async function setLike(ctx: WriteContext, idea: IdeaRow, wanted: boolean | undefined): Promise<void> {
+  const { db, me, now } = ctx;
+  const mine = { ideaId: idea.id, userId: me.id };
+  if (wanted !== true) {
+    const { numDeletedRows } = await db
+      .deleteFrom('ideaLikes')
+      .where((eb) => eb.and(mine))
+      .executeTakeFirstOrThrow();
+    if (wanted === false || numDeletedRows) return;
+  }
+  await db
+    .insertInto('ideaLikes')
+    .values({ ...mine, createdAt: now })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  await notify(ctx, [idea.authorId], {
+    kind: 'idea.liked',
+    actorId: me.id,
+    text: `likes your idea: ${ideaTitle(idea.text)}`,
+    path: `/idea/${idea.id}`,
+    onceKey: `idea.liked:${idea.id}:${me.id}`,
+  });
+}
+
+export const ideaHandlers: Handler[] = [
+  read('GET /feed', {
+    access: myself,
+    run: async (ctx, me, { query }) => ({
+      ...(await pageOfIdeas(ctx, ideasFor(ctx, me.id), query.cursor)),
+      ...(await statusesFor(ctx)),
+    }),
+  }),
+  read('GET /groups/:id/ideas', {
+    access: (ctx, { params }) => groupAsMember(ctx, params.id),
+    run: (ctx, { group }, { query }) =>
+      pageOfIdeas(ctx, liveIdeas(ctx).where('groupId', '=', group.id), query.cursor),
+  }),
+  write('POST /ideas', {
+    limits: [{ most: 60, minutes: 60 }],
+    access: async (ctx, { body: { audienceType, audienceId } }) => ({
+      circleId: audienceType === 'circle' ? (await myCircle(ctx, audienceId!)).id : null,
+      groupId: audienceType === 'group' ? (await groupAsMember(ctx, audienceId!)).group.id : null,
+    }),
+    async run(ctx, audience, { body: { id = randomUUID(), text, placeName, audienceType, expiresInDays } }) {
+      const { db, me, now } = ctx;
+      if ((await ideaById(ctx, id))?.authorId === me.id) return describeIdea(ctx, id);
+      if ((await liveIdeas(ctx).where('authorId', '=', me.id).execute()).length >= MAX_ACTIVE_IDEAS) {
+        throw overLimit(`You can have ${MAX_ACTIVE_IDEAS} ideas up at once. Delete one first.`);
+      }
+      const times = { createdAt: now, expiresAt: now + expiresInDays * DAY };
+      const idea = await db
+        .insertInto('ideas')
+        .values({ id, authorId: me.id, text, placeName, audienceType, ...audience, ...times })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      await hintIdeaChanged(ctx, idea);
+      return describeIdea(ctx, id);
+    },
+  }),
+  read('GET /ideas/:id', {
+    access: (ctx, { params }) => ideaAsViewer(ctx, params.id),
+    run: (ctx, { id }) => describeIdea(ctx, id, { everyLiker: true }),
+  }),
+  write('PUT /ideas/:id/like', {
+    access: (ctx, { params }) => ideaAsViewer(ctx, params.id),
+    async run(ctx, idea, { body }) {
+      if (idea.state === 'converted') throw conflict('idea_converted', 'That idea has become a plan');
+      await setLike(ctx, idea, body.liked);
+      await hintIdeaChanged(ctx, idea);
+      return describeIdea(ctx, idea.id);
+    },
+  }),
+  write('DELETE /ideas/:id', {
+    access: (ctx, { params }) => ideaAsAuthor(ctx, params.id),
+    async run(ctx, idea) {
+      await ctx.db.deleteFrom('ideas').where('id', '=', idea.id).execute();
+      await hintIdeaChanged(ctx, idea);
+    },
+  }),
+];
