@@ -16,7 +16,7 @@ module.exports = {
     fakeTimers: { doNotFake: ['queueMicrotask', 'setImmediate', 'clearImmediate'] },
     resolver: './testing/resolver.js',
     setupFilesAfterEnv: ['./testing/setup.tsx'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^react-native-maps$': '<rootDir>/testing/maps.tsx' },
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`), ...otherIgnores],
   })),
 };

@@ -12,13 +12,17 @@ export function EditEventForm({ event }: { event: EventDetail }): ReactNode {
   const [before] = useState(event);
   const { id, title } = event;
 
-  function save({ startsAt, endsAt, ...words }: EventFields): void {
+  function save({ startsAt, endsAt, lat, lng, ...words }: EventFields): void {
     // Only what was changed here is sent, so an edit from another device is not undone.
     const reworded = Object.entries(words).filter(
       ([name, text]) => text !== before[name as keyof typeof words],
     );
     const span = { startsAt, endsAt };
-    const changes = { ...Object.fromEntries(reworded), ...(!isSameSpan(span, before) && span) };
+    const changes = {
+      ...Object.fromEntries(reworded),
+      ...(!isSameSpan(span, before) && span),
+      ...(lat !== undefined && { lat, lng }),
+    };
     if (Object.keys(changes).length > 0) void submit(changeEvent, { id, title, changes });
     router.dismissTo(`/event/${id}`);
   }

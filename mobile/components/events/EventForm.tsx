@@ -10,6 +10,8 @@ import { SpanPicker } from '@/components/when/SpanPicker';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import type { EventFields } from '@/store/features/events';
+import { pinOf } from './eventWords';
+import { PinField } from './PinField';
 
 const RULES = { title: titleRule, placeName: placeRule, description: descriptionRule };
 
@@ -42,6 +44,8 @@ export function EventForm({
   const now = useNow();
   const [span, setSpan] = useState<Span | null>(initial ? isoSpan(initial) : null);
   const [pickerProblem, setPickerProblem] = useState<string | null>(null);
+  const [firstPin] = useState(pinOf(initial ?? {}));
+  const [pin, setPin] = useState(firstPin);
   const [tried, setTried] = useState(false);
   const moved = span !== null && !(initial && isSameSpan(span, initial));
   const problem = whenProblem(span, now);
@@ -57,6 +61,7 @@ export function EventForm({
       title: typed.title,
       placeName: typed.placeName || null,
       description: typed.description || null,
+      ...(pin !== firstPin && (pin ?? { lat: null, lng: null })),
     });
     return true;
   }
@@ -65,7 +70,7 @@ export function EventForm({
     <FormPage
       title={heading}
       submitLabel={submitLabel}
-      dirty={dirty || form.dirty || moved}
+      dirty={dirty || form.dirty || moved || pin !== firstPin}
       // The field at fault may be scrolled out of sight.
       error={tried && (refused || problem || pickerProblem) ? 'Something above needs a change first' : null}
       onSubmit={save}
@@ -77,6 +82,7 @@ export function EventForm({
         <ErrorText>{tried && !pickerProblem ? problem : null}</ErrorText>
       </View>
       <Field label="Place" placeholder="Optional" {...form.field('placeName')} />
+      <PinField value={pin} onChange={setPin} />
       <Field label="Description" placeholder="Optional" multiline {...form.field('description')} />
       {children}
     </FormPage>

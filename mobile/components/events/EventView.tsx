@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { EVENT_TABS } from './eventTabs';
 import { hostPill, presentState } from './eventWords';
+import { OutlineOfEvent } from './OutlineOfEvent';
 
 export function EventView({ stored, tab }: { stored: EventDetail; tab: string | undefined }): ReactNode {
   const me = useMe();
@@ -24,21 +25,23 @@ export function EventView({ stored, tab }: { stored: EventDetail; tab: string | 
         back={me.kind !== 'guest'}
         action={<ShareEventDisc event={event} />}
       >
-        <ChipRow scrolls role="tablist">
-          {EVENT_TABS.map(({ key, label }) => (
-            <Chip
-              key={key}
-              light
-              role="tab"
-              label={label}
-              selected={key === shown.key}
-              onPress={() => router.setParams({ tab: key })}
-            />
-          ))}
-        </ChipRow>
+        {!event.outline && (
+          <ChipRow scrolls role="tablist">
+            {EVENT_TABS.map(({ key, label }) => (
+              <Chip
+                key={key}
+                light
+                role="tab"
+                label={label}
+                selected={key === shown.key}
+                onPress={() => router.setParams({ tab: key })}
+              />
+            ))}
+          </ChipRow>
+        )}
       </DetailHeader>
       <DetailBody>
-        <shown.Content key={event.id} event={event} />
+        {event.outline ? <OutlineOfEvent event={event} /> : <shown.Content key={event.id} event={event} />}
       </DetailBody>
     </>
   );

@@ -5,6 +5,7 @@ import { Footer } from '@/components/ui/Footer';
 import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
 import { ClosedNote } from './ClosedNote';
+import { EventPin } from './EventPin';
 import { HostActions } from './HostActions';
 import { NextStep } from './NextStep';
 import { TurnoutBanner } from './TurnoutBanner';
@@ -18,6 +19,7 @@ export function InfoTab({ event }: { event: EventDetail }): ReactNode {
         <WhenAndWhere event={event} />
         {event.description ? <Txt selectable>{event.description}</Txt> : null}
         {event.state !== 'cancelled' && <TurnoutBanner event={event} />}
+        <EventPin event={event} />
         {event.canManage && event.state === 'upcoming' && <HostActions event={event} />}
         <GuestAccountPrompt />
       </Scroll>

@@ -3,6 +3,7 @@ import {
   momentText,
   plural,
   type Diet,
+  type Point,
   type EventState,
   type RsvpValue,
 } from '@social-plans/core';
@@ -39,4 +40,8 @@ export function presentState({ state, endsAt }: EventBasics, now: number): Event
 export function listPrompt({ total, covered }: { total: number; covered: number }): string {
   if (covered < total) return `${plural(total - covered, 'thing')} still needed`;
   return total === 0 ? 'Open the bring list' : 'Everything is covered';
+}
+
+export function pinOf({ lat, lng }: { lat?: number | null; lng?: number | null }): Point | null {
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }

@@ -5,6 +5,10 @@ import { bagRead, bringListRead, newEventPatches, rsvpPatches } from './bring';
 
 export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
 export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });
+export const groupEventsRead = defineRead('GET /groups/:id/events', {
+  topics: ({ id }) => ['event', `group:${id}`],
+  pagedBy: 'events',
+});
 export const myDietsRead = defineRead('GET /me/diets', { topics: () => ['diets'] });
 
 interface AboutEvent {
@@ -16,6 +20,8 @@ export interface EventFields extends Span {
   title: string;
   placeName: string | null;
   description: string | null;
+  lat?: number | null;
+  lng?: number | null;
 }
 
 const eventTopics = (id: string): Topic[] => [`event:${id}`, `bring:${id}`];
@@ -43,10 +49,20 @@ export function seedEvent(event: EventDetail): Patch[] {
       events.push({ ...event, faces, bring: { total: 0, covered: 0, mine: [] } });
       events.sort(bySoonestStart);
     }),
+    patch(groupEventsRead, { id: event.groupId ?? '' }, ({ events }) => {
+      if (!events.some((each) => each.id === id)) events.push(event);
+      events.sort(bySoonestStart);
+    }),
   ];
 }
 
-type NewEvent = EventFields & { id: string; timeZone: string; host: Person; invited: Person[] };
+type NewEvent = EventFields & {
+  id: string;
+  timeZone: string;
+  groupId?: string | null;
+  host: Person;
+  invited: Person[];
+};
 
 export const hostNewEvent = defineWrite('POST /events', {
   name: 'event.create',
@@ -58,13 +74,13 @@ export const hostNewEvent = defineWrite('POST /events', {
   apply: ({ invited, ...fields }, { meId, answer }) =>
     seedEvent(
       answer ?? {
+        groupId: null,
+        lat: null,
+        lng: null,
         ...fields,
         hostId: meId,
         canManage: true,
         planId: null,
-        groupId: null,
-        lat: null,
-        lng: null,
         state: 'upcoming',
         myRsvp: 'going',
         headcount: 1,
@@ -155,7 +171,7 @@ export const answerEvent = defineWrite('POST /events/:id/rsvp', {
     return [
       patch(eventRead, { id }, (event) => {
         Object.assign(event.guests.find((guest) => guest.userId === userId) ?? {}, extras, { rsvp: value });
-        event.headcount = headcountOf(event.guests);
+        event.headcount = event.outline ? headcount : headcountOf(event.guests);
         if (isMine) event.myRsvp = value;
       }),
       patchSummary(id, (summary) => {

@@ -12,7 +12,7 @@ import { deadLink } from './eventLink';
 import { describeInvitation } from './invitation';
 import { keptOut } from './join';
 import { moveGuestToAccount } from './merge';
-import { placeOf } from './places';
+import { isKeptOut, placeOf } from './places';
 
 type PersonalLink = Row<'personalLinks'>;
 
@@ -58,7 +58,7 @@ async function effectFor(
   if (viewer?.kind !== 'member')
     return viewer?.id === link.userId && reaches(viewer, event.id) ? 'same_session' : 'new_session';
   if (viewer.id === event.managerId) return 'none_for_host';
-  if ((await placeOf(ctx, event.id, viewer.id))?.removed) throw keptOut();
+  if (isKeptOut(await placeOf(ctx, event.id, viewer.id))) throw keptOut();
   return 'moves_to_account';
 }
 

@@ -1,0 +1,81 @@
+import { spanText } from '@social-plans/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Inline } from '@/components/ui/Inline';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { space } from '@/constants/theme';
+import { useRead } from '@/hooks/useRead';
+import { groupEventsRead } from '@/store/features/events';
+import { plansRead } from '@/store/features/plans';
+import { viewerZone } from '@/utils/viewerZone';
+import { ANSWER_LABELS } from './eventWords';
+
+/** A group's open plans, then its upcoming events. */
+export function GroupEvents({ groupId }: { groupId: string }): ReactNode {
+  const read = useRead(groupEventsRead, { id: groupId });
+  const plans = useRead(plansRead, {});
+  const voting = (plans.data?.plans ?? [])
+    .filter((plan) => plan.groupId === groupId && plan.state === 'voting')
+    .map(({ id, title, slots }) => ({
+      path: `/plan/${id}` as const,
+      icon: 'stats-chart-outline' as const,
+      title,
+      caption: `Voting on ${slots.length} times`,
+    }));
+
+  function loadMore(): void {
+    read.loadMore();
+    plans.loadMore();
+  }
+
+  return (
+    <Loaded read={read}>
+      {({ events }) => (
+        <List
+          data={[
+            ...voting,
+            ...events.map((event) => ({
+              path: `/event/${event.id}` as const,
+              icon: 'calendar-outline' as const,
+              title: event.title,
+              caption: `${spanText(event, viewerZone)} · ${event.myRsvp ? ANSWER_LABELS[event.myRsvp] : 'Not answered'}`,
+            })),
+          ]}
+          keyExtractor={({ path }) => path}
+          renderItem={({ item: { path, ...row } }) => <ListRow {...row} onPress={() => router.push(path)} />}
+          onEndReached={loadMore}
+          ListHeaderComponent={
+            <Inline style={styles.actions}>
+              <Button
+                small
+                grow
+                label="New event"
+                onPress={() => router.push({ pathname: '/event/new', params: { groupId } })}
+              />
+              <Button
+                small
+                grow
+                kind="secondary"
+                label="New plan"
+                onPress={() => router.push({ pathname: '/plan/new', params: { groupId } })}
+              />
+            </Inline>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="calendar-outline"
+              text="Nothing is coming up. Post an event, or a plan to vote on."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { paddingVertical: space.gap } });

@@ -1,0 +1,30 @@
+import type { EventDetail } from '@social-plans/core/contract';
+import type { ReactNode } from 'react';
+import { Scroll } from '@/components/ui/Scroll';
+import { Txt } from '@/components/ui/Txt';
+import { AnswerChips } from './AnswerChips';
+import { ClosedNote } from './ClosedNote';
+import { useFirstAnswer } from './useAnswer';
+import { WhenAndWhere } from './WhenAndWhere';
+
+/** What a member of a public group sees of its event before they have said going or maybe. */
+export function OutlineOfEvent({ event }: { event: EventDetail }): ReactNode {
+  const answer = useFirstAnswer(event);
+  const interested = event.myRsvp === 'going' || event.myRsvp === 'maybe';
+  return (
+    <Scroll>
+      <ClosedNote event={event} />
+      <WhenAndWhere event={event} />
+      {event.state === 'upcoming' && (
+        <>
+          <AnswerChips label="Your answer" chosen={event.myRsvp} onChoose={answer} />
+          <Txt tone="muted">
+            {interested
+              ? 'The details appear once your answer has been sent.'
+              : `${event.headcount} going. The place, the guests and the bring list show once you say going or maybe.`}
+          </Txt>
+        </>
+      )}
+    </Scroll>
+  );
+}

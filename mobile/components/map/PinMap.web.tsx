@@ -1,0 +1,1 @@
+export { PlainMap as PinMap } from './PlainMap';

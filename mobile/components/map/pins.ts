@@ -1,0 +1,34 @@
+import type { Point } from '@social-plans/core';
+import { frameAround, type MapFrame } from '@social-plans/core/mapFrame';
+import { StyleSheet } from 'react-native';
+import { palette, radius } from '@/constants/theme';
+
+const ASPECT = 2;
+
+export interface Pin extends Point {
+  id: string;
+  label: string;
+}
+
+export interface PinMapProps {
+  pins: Pin[];
+  /** Where distances are measured from. */
+  origin?: Point | null;
+  onPick?(id: string): void;
+}
+
+/** Null when there is nothing to show. */
+export function frameOf({ pins, origin }: PinMapProps): MapFrame | null {
+  const [first, ...rest] = [...pins, ...(origin ? [origin] : [])];
+  return first ? frameAround([first, ...rest], ASPECT) : null;
+}
+
+export const mapStyles = StyleSheet.create({
+  ground: {
+    width: '100%',
+    aspectRatio: ASPECT,
+    overflow: 'hidden',
+    borderRadius: radius.field,
+    backgroundColor: palette.sage,
+  },
+});
