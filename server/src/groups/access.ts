@@ -51,3 +51,22 @@ const memberIds = precompiled((db, { groupId }: { groupId: string }) =>
 export async function memberIdsOf({ db }: Reader, groupId: string): Promise<string[]> {
   return (await memberIds(db, { groupId })).map(({ userId }) => userId);
 }
+
+/** A person's row in any state: a member, waiting, or removed. */
+export function standingIn(
+  { db }: Reader,
+  groupId: string,
+  userId: string,
+): Promise<Row<'memberships'> | undefined> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where((eb) => eb.and({ groupId, userId }))
+    .executeTakeFirst();
+}
+
+export async function groupPublicOrMine(ctx: ReadContext, groupId: string): Promise<GroupRow> {
+  const group = await groupById(ctx, groupId);
+  if (group && (group.visibility === 'public' || (await membershipIn(ctx, groupId, ctx.me.id)))) return group;
+  throw notFound('group');
+}
