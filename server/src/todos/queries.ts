@@ -1,0 +1,46 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Row, Tables } from '../db/tables';
+import type { Db } from '../db/types';
+
+export type TodoRow = Row<'todos'>;
+type TodoQuery<Selected> = SelectQueryBuilder<Tables, 'todos', Selected>;
+type DatedTodo = Pick<TodoRow, 'id' | 'title' | 'state' | 'mode' | 'groupId'> & { dueAt: number };
+
+export function groupIdsOf(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'memberships', { groupId: string }> {
+  return db
+    .selectFrom('memberships')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .where('state', '=', 'active');
+}
+
+/** The ids of the to-dos that someone can see. Each branch has an index; `todoAsViewer` checks the same for one. */
+export function visibleTodoIds(db: Db, userId: string): TodoQuery<{ id: string }> {
+  const ids = db.selectFrom('todos').select('todos.id');
+  const ungrouped = ids.where('groupId', 'is', null);
+  const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
+  const friendIds = accepted
+    .select('addresseeId as id')
+    .where('requesterId', '=', userId)
+    .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
+  return ungrouped
+    .where('creatorId', '=', userId)
+    .unionAll(ungrouped.where('assigneeId', '=', userId))
+    .unionAll(ungrouped.where('creatorId', 'in', friendIds).where('mode', '=', 'open'))
+    .unionAll(ids.where('groupId', 'in', groupIdsOf(db, userId)));
+}
+
+/** A query of the to-dos due from `from` until before `to` that someone made or has to do, done ones included. */
+export function myDatedTodos(db: Db, userId: string, from: number, to: number): TodoQuery<DatedTodo> {
+  return db
+    .selectFrom('todos')
+    .where((eb) => eb.or({ creatorId: userId, assigneeId: userId }))
+    .where((eb) => eb('groupId', 'is', null).or('groupId', 'in', groupIdsOf(db, userId)))
+    .where('dueAt', '>=', from)
+    .where('dueAt', '<', to)
+    .select(['id', 'title', 'state', 'mode', 'groupId', 'dueAt'])
+    .$narrowType<{ dueAt: number }>();
+}
