@@ -1,1 +1,52 @@
-export {};
+import type { Circle } from '@social-plans/core/contract';
+import { defineRead, defineWrite, patch, type Patch } from '../definitions';
+
+export const circlesRead = defineRead('GET /circles', { topics: () => ['circles'] });
+
+type CircleInput = Pick<Circle, 'id' | 'name' | 'memberIds'>;
+
+const AFFECTED = ['circles', 'feed', 'busy'];
+
+export function outOfMyCircles(userId: string): Patch {
+  return patch(circlesRead, {}, ({ circles }) => {
+    for (const circle of circles) circle.memberIds = circle.memberIds.filter((id) => id !== userId);
+  });
+}
+
+export const formCircle = defineWrite('POST /circles', {
+  name: 'formCircle',
+  request: (body: CircleInput) => ({ body }),
+  describe: ({ name }) => `Your circle ${name}`,
+  apply: (circle, { meId }) => [
+    patch(circlesRead, {}, ({ circles }) => {
+      if (!circles.some(({ id }) => id === circle.id)) circles.push({ ...circle, ownerId: meId });
+    }),
+  ],
+  stale: () => ['circles'],
+  creates: ({ id }) => [id],
+});
+
+export const changeCircle = defineWrite('PATCH /circles/:id', {
+  name: 'changeCircle',
+  request: ({ id, ...body }: CircleInput) => ({ params: { id }, body }),
+  describe: ({ name }) => `Your changes to ${name}`,
+  apply: (changed) => [
+    patch(circlesRead, {}, ({ circles }) => {
+      const circle = circles.find(({ id }) => id === changed.id);
+      if (circle) Object.assign(circle, changed);
+    }),
+  ],
+  stale: () => AFFECTED,
+});
+
+export const dropCircle = defineWrite('DELETE /circles/:id', {
+  name: 'dropCircle',
+  request: ({ id }: Pick<Circle, 'id' | 'name'>) => ({ params: { id } }),
+  describe: ({ name }) => `Deleting ${name}`,
+  apply: (dropped) => [
+    patch(circlesRead, {}, (draft) => {
+      draft.circles = draft.circles.filter(({ id }) => id !== dropped.id);
+    }),
+  ],
+  stale: () => AFFECTED,
+});

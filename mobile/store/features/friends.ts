@@ -1,5 +1,6 @@
 import type { Friendship, Profile } from '@social-plans/core/contract';
 import { defineRead, defineWrite, patch, type Patch } from '../definitions';
+import { outOfMyCircles } from './circles';
 
 export const friendsRead = defineRead('GET /friendships', { topics: () => ['friends'] });
 export const handleSearchRead = defineRead('GET /users', { topics: () => [], fleeting: true });
@@ -44,6 +45,6 @@ export const endFriendship = defineWrite('DELETE /friendships/:id', {
   request: ({ id }: Friendship) => ({ params: { id } }),
   describe: ({ status, user }) =>
     `${status === 'accepted' ? 'Unfriending' : 'Cancelling your request to'} ${user.displayName}`,
-  apply: ({ user }) => relate(user.id, null),
-  stale: () => ['friends'],
+  apply: ({ user }) => [...relate(user.id, null), outOfMyCircles(user.id)],
+  stale: () => ['friends', 'circles', 'feed', 'busy'],
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_FRIENDS } from '@social-plans/core';
-import type { WriteContext } from '../http/context';
+import { tellFollowers, type WriteContext } from '../http/context';
 import { conflict, forbidden, overLimit } from '../http/refusals';
 import { notify, retractNotices } from '../inbox/notify';
 import { pairOf, type FriendshipRow, type Relation } from './access';
@@ -96,4 +96,6 @@ export async function endFriendship(ctx: WriteContext, row: FriendshipRow): Prom
   await ctx.db.deleteFrom('friendships').where('id', '=', row.id).execute();
   await retractNotices(ctx, row.addresseeId, 'friend.requested', row.id);
   ctx.hint([row.requesterId, row.addresseeId], 'friends');
+  if (row.status === 'accepted')
+    await tellFollowers(ctx, (follower) => follower.unfriended?.(ctx, row.requesterId, row.addresseeId));
 }
