@@ -1,11 +1,12 @@
-import type { Answer, Group } from '@social-plans/core/contract';
+import type { Answer, Group, GroupSummary } from '@social-plans/core/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import { PERSON_COLUMNS } from '../accounts/users';
-import type { Row } from '../db/tables';
+import type { Row, Tables } from '../db/tables';
 import type { Db } from '../db/types';
 import type { ReadContext } from '../http/context';
 import { standingIn, type GroupRow } from './access';
 
-export function groupSummaries(db: Db) {
+export function groupSummaries(db: Db): SelectQueryBuilder<Tables, 'groups', GroupSummary> {
   return db
     .selectFrom('groups')
     .select(['groups.id', 'name', 'about', 'category', 'visibility', 'lat', 'lng'])
