@@ -33,6 +33,5 @@ export function nextStretch(start: string | null, end: string, now: number, time
   const today = dayAt(now, timeZone);
   const from = (days: number): Span =>
     fromWallSpan({ day: addDays(today, days), start: start ?? clockText(now, timeZone), end }, timeZone);
-  const days = start === null ? [0] : [-1, 0];
-  return days.map(from).find(({ endsAt }) => toMillis(endsAt) > now) ?? from(1);
+  return toMillis(from(0).endsAt) > now ? from(0) : from(1);
 }
