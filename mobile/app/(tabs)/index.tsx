@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { HomeFeed } from '@/components/home/HomeFeed';
 import { HomeHeader } from '@/components/shell/HomeHeader';
+import { FreeNow } from '@/components/statuses/FreeNow';
 import { Page } from '@/components/ui/Page';
 
 export default function HomePage(): ReactNode {
   return (
     <Page>
       <HomeHeader />
+      <FreeNow />
       <HomeFeed />
     </Page>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { EventSummaryCard } from '@/components/events/EventSummaryCard';
+import { IdeaCard } from '@/components/ideas/IdeaCard';
 import { PlanCard } from '@/components/plans/PlanCard';
 import { Gap } from '@/components/ui/Gap';
 import { List } from '@/components/ui/List';
@@ -8,35 +9,35 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { eventsRead } from '@/store/features/events';
+import { feedRead } from '@/store/features/ideas';
 import { plansRead } from '@/store/features/plans';
 import { EmptyHome } from './EmptyHome';
 import { PastEventsButton } from './PastEventsButton';
-import { homeRowKey, homeRows } from './homeRows';
+import { homeRows, type HomeRow } from './homeRows';
 
 export function HomeFeed(): ReactNode {
   const me = useMe();
   const now = useNow();
   const events = useRead(eventsRead, { when: 'upcoming' });
   const plans = useRead(plansRead, {});
-  const rows = homeRows(plans.data?.plans ?? [], events.data?.events ?? [], me.id, now);
-  const missing = events.data ? (plans.data ? null : plans) : events;
+  const feed = useRead(feedRead, {});
+  const reads = [events, plans, feed];
+  const missing = reads.find(({ data }) => !data);
 
-  function loadMore(): void {
-    events.loadMore();
-    plans.loadMore();
+  function cardFor({ item: { kind, record } }: { item: HomeRow }): ReactElement {
+    if (kind === 'idea') return <IdeaCard idea={record} now={now} />;
+    return kind === 'plan' ? <PlanCard plan={record} /> : <EventSummaryCard event={record} />;
   }
 
   return (
     <List
       underTabBar
-      data={rows}
-      keyExtractor={homeRowKey}
+      data={homeRows({ ...events.data, ...plans.data, ...feed.data }, me.id, now)}
+      keyExtractor={({ kind, record }) => `${kind} ${record.id}`}
       getItemType={({ kind }) => kind}
-      renderItem={({ item }) =>
-        item.kind === 'plan' ? <PlanCard plan={item.plan} /> : <EventSummaryCard event={item.event} />
-      }
+      renderItem={cardFor}
       ItemSeparatorComponent={Gap}
-      onEndReached={loadMore}
+      onEndReached={() => reads.forEach((read) => read.loadMore())}
       ListEmptyComponent={missing ? null : <EmptyHome />}
       ListFooterComponent={
         missing ? <Loaded<unknown> read={missing}>{() => null}</Loaded> : <PastEventsButton />

@@ -14,6 +14,7 @@ export function HomeHeader(): ReactNode {
   const unread = useRead(inboxRead, {}).data?.unread ?? 0;
   return (
     <PageHeader title="Plans">
+      <IconDisc icon="bulb-outline" label="New idea" onPress={() => router.push('/idea/new')} />
       <IconDisc
         icon="notifications-outline"
         label={unread > 0 ? `Inbox, ${unread} unread` : 'Inbox'}

@@ -1,0 +1,1 @@
+export { NewIdeaForm as default } from '@/components/ideas/NewIdeaForm';

@@ -1,0 +1,90 @@
+import { plural } from '@social-plans/core';
+import type { Idea } from '@social-plans/core/contract';
+import { isLiveIdea } from '@social-plans/core/ideas';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DetailBody } from '@/components/ui/DetailBody';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { Footer } from '@/components/ui/Footer';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useClient } from '@/hooks/useClient';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { withdrawIdea } from '@/store/features/ideas';
+import { goBack } from '@/utils/navigation';
+import { IdeaTags } from './IdeaTags';
+import { ideaByline } from './ideaWording';
+import { LikeButton } from './LikeButton';
+import { MakePlanButton } from './MakePlanButton';
+
+export function IdeaView({ idea }: { idea: Idea }): ReactNode {
+  const { submit } = useClient();
+  const me = useMe();
+  const now = useNow();
+  const [deleting, setDeleting] = useState(false);
+  const { likers, likeCount } = idea;
+  const mine = idea.authorId === me.id;
+  const unlisted = likeCount - likers.length;
+
+  function withdraw(): void {
+    void submit(withdrawIdea, { ideaId: idea.id, text: idea.text });
+    goBack();
+  }
+
+  return (
+    <>
+      <DetailHeader
+        author={ideaByline(idea, me.id, now)}
+        title="Idea"
+        action={
+          mine && <IconDisc icon="trash-outline" label="Delete idea" onPress={() => setDeleting(true)} />
+        }
+      />
+      <DetailBody>
+        <List
+          data={likers}
+          keyExtractor={({ userId }) => userId}
+          renderItem={({ item, index }) => (
+            <ListRow
+              title={item.userId === me.id ? 'You' : item.displayName}
+              leading={<Avatar person={item} />}
+              last={index === likers.length - 1}
+            />
+          )}
+          ListHeaderComponent={
+            <View style={styles.summary}>
+              <Txt variant="title" selectable>
+                {idea.text}
+              </Txt>
+              <IdeaTags idea={idea} />
+              <SectionLabel>{plural(likeCount, 'like')}</SectionLabel>
+            </View>
+          }
+          ListEmptyComponent={<Txt tone="muted">Likes show whether an idea is worth planning.</Txt>}
+          ListFooterComponent={unlisted > 0 ? <Txt tone="muted">And {unlisted} more</Txt> : null}
+        />
+        {isLiveIdea(idea, now) && (
+          <Footer>{mine ? <MakePlanButton idea={idea} /> : <LikeButton idea={idea} />}</Footer>
+        )}
+      </DetailBody>
+      {deleting && (
+        <ConfirmSheet
+          title="Delete this idea?"
+          caption="It goes from everyone's feed, with its likes."
+          confirmLabel="Delete"
+          onConfirm={withdraw}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: space.gap, paddingTop: space.gap, paddingBottom: 4 } });

@@ -1,0 +1,40 @@
+import { clockText, HOUR, toIso, toMillis, type Span } from '@social-plans/core';
+import { nextStretch, statusSpanProblem } from '@social-plans/core/statuses';
+import { CLOCK_EXAMPLES, readClock } from '@social-plans/core/timeInput';
+import { viewerZone } from '@/utils/viewerZone';
+
+export const NOW_WORD = 'Now';
+const USUAL_HOURS = 2;
+
+/** What the two fields hold, or a number of hours from whenever the status is saved. */
+export type TimeChoice = { start: string; end: string } | { hours: number };
+
+interface ReadTimes {
+  /** The fields' texts, and how each was read: null when it is no time. */
+  typed: { start: string; end: string };
+  start: string | null;
+  end: string | null;
+  span: Span | null;
+  problem: string | null;
+}
+
+export function readTimes(choice: TimeChoice, now: number): ReadTimes {
+  if ('hours' in choice) {
+    const span = { startsAt: toIso(now), endsAt: toIso(now + choice.hours * HOUR) };
+    const typed = { start: NOW_WORD, end: clockText(span.endsAt, viewerZone) };
+    return { typed, ...typed, span, problem: null };
+  }
+  const clockNow = clockText(now, viewerZone);
+  const startsNow = /^\s*(now)?\s*$/i.test(choice.start);
+  // At 15:10, a start of "3" is the hour that has just begun.
+  const start = startsNow ? NOW_WORD : readClock(choice.start, clockText(now - HOUR, viewerZone));
+  const end = readClock(choice.end, startsNow || !start ? clockNow : start);
+  const span = start && end ? nextStretch(startsNow ? null : start, end, now, viewerZone) : null;
+  return { typed: choice, start, end, span, problem: span ? statusSpanProblem(span, now) : CLOCK_EXAMPLES };
+}
+
+export function choiceFor(status: Span | null, now: number): TimeChoice {
+  if (!status) return { hours: USUAL_HOURS };
+  const start = toMillis(status.startsAt) > now ? clockText(status.startsAt, viewerZone) : NOW_WORD;
+  return { start, end: clockText(status.endsAt, viewerZone) };
+}
