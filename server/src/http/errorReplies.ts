@@ -3,7 +3,7 @@ import { isDuplicate, isOutage } from '../db/failures';
 import { JSON_HEADERS } from './jsonHeaders';
 import { badInput, conflict, Refusal } from './refusals';
 
-function asRefusal(error: FastifyError): Refusal {
+export function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const [issue] = error.validation ?? [];
   if (issue) {

@@ -1,23 +1,18 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Topic } from '@social-plans/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { WebSocket } from 'ws';
 import { BUS_GAP } from '../db/types';
 import type { Services, Viewer } from '../http/context';
 import { Refusal, signedOut } from '../http/refusals';
 import { bearerToken, findViewer, SESSIONS_ENDED, type SessionsEnded } from '../http/sessions';
+import { sendFrame, SERVICE_RESTART, type Connection } from './connection';
 import { HINTS, type Hint } from './hints';
+import { frameReader } from './incoming';
 
-const MAX_FRAME_BYTES = 16 * 1024;
+// The longest message fits in any script, also decomposed and written in \u escapes.
+const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_SOCKETS_PER_USER = 20;
 const HEARTBEAT_MS = 30_000;
-const SERVICE_RESTART = 1012;
-
-interface Connection {
-  socket: WebSocket;
-  viewer: Viewer;
-  answeredPing: boolean;
-}
 
 function socketToken({ headers }: FastifyRequest): string | undefined {
   return bearerToken(headers) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
@@ -28,7 +23,7 @@ function mayHear({ onlyEventId }: Viewer, topic: Topic): boolean {
   return !onlyEventId || topic.endsWith(`:${onlyEventId}`) || topic === 'me';
 }
 
-/** The one socket, at /chat. It tells each user which of their topics changed. */
+/** The one socket, at /chat. It carries group chat, and tells each user which of their topics changed. */
 export async function serveSockets(app: FastifyInstance, services: Services): Promise<void> {
   const { bus } = services.database;
   const byUser = new Map<string, Set<Connection>>();
@@ -38,9 +33,9 @@ export async function serveSockets(app: FastifyInstance, services: Services): Pr
   const unsent = new Map<string, Set<Topic>>();
   function flushHints(): void {
     for (const [userId, topics] of unsent) {
-      for (const { socket, viewer } of byUser.get(userId) ?? []) {
-        const visible = [...topics].filter((topic) => mayHear(viewer, topic));
-        if (visible.length > 0) socket.send(JSON.stringify({ type: 'changed', topics: visible }));
+      for (const connection of byUser.get(userId) ?? []) {
+        const visible = [...topics].filter((topic) => mayHear(connection.viewer, topic));
+        if (visible.length > 0) sendFrame(connection, { type: 'changed', topics: visible });
       }
     }
     unsent.clear();
@@ -71,6 +66,8 @@ export async function serveSockets(app: FastifyInstance, services: Services): Pr
   app.addHook('onClose', async () => clearInterval(heartbeat));
 
   await app.register(fastifyWebsocket, {
+    // The default destroys the socket before the close code that says why has left.
+    errorHandler: (_error, socket) => socket.close(),
     options: {
       maxPayload: MAX_FRAME_BYTES,
       handleProtocols: (offered) => offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
@@ -85,11 +82,13 @@ export async function serveSockets(app: FastifyInstance, services: Services): Pr
     }
   }
 
+  const readFrames = frameReader(app, services);
   app.get('/chat', { websocket: true, schema: { hide: true }, onRequest: admit }, (socket, request) => {
     const viewer = request.viewer!;
     const connection = { socket, viewer, answeredPing: true };
     const mine = byUser.get(viewer.id) ?? new Set();
     byUser.set(viewer.id, mine.add(connection));
+    readFrames(connection, request);
     socket.on('pong', () => (connection.answeredPing = true));
     socket.on('close', () => {
       mine.delete(connection);

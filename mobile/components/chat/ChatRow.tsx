@@ -1,0 +1,52 @@
+import type { ChatSummary } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { space, typeface } from '@/constants/theme';
+import { previewLine, recencyText } from './chatWords';
+
+export function ChatRow({ chat, meId, now }: { chat: ChatSummary; meId: string; now: number }): ReactNode {
+  const { groupId, name, lastMessage, unread } = chat;
+  return (
+    <Inline style={styles.row}>
+      <Tap onPress={() => router.push(`/group/${groupId}`)} style={styles.main}>
+        <Avatar person={{ displayName: name }} size={52} />
+        <View style={styles.words}>
+          <Inline>
+            <Txt variant="row" numberOfLines={1} style={[styles.name, unread > 0 && styles.unread]}>
+              {name}
+            </Txt>
+            {lastMessage && (
+              <Txt variant="meta" tone="muted">
+                {recencyText(lastMessage, now)}
+              </Txt>
+            )}
+          </Inline>
+          <Txt tone={unread > 0 ? 'ink' : 'muted'} numberOfLines={1}>
+            {lastMessage ? previewLine(lastMessage, meId) : 'No messages yet'}
+          </Txt>
+        </View>
+      </Tap>
+      <IconDisc
+        icon="chatbubble-outline"
+        ground="field"
+        label={`Chat of ${name}${unread > 0 ? `, ${unread} unread` : ''}`}
+        badge={unread}
+        onPress={() => router.push(`/group/${groupId}/chat`)}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.gap },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: space.gap },
+  words: { flex: 1, gap: 2 },
+  name: { flex: 1 },
+  unread: { fontFamily: typeface.bold },
+});

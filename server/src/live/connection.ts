@@ -1,0 +1,23 @@
+import type { ServerFrame } from '@social-plans/core/contract';
+import type { WebSocket } from 'ws';
+import type { Viewer } from '../http/context';
+
+export const SERVICE_RESTART = 1012;
+const MAX_UNSENT_BYTES = 1024 * 1024;
+
+export interface Connection {
+  socket: WebSocket;
+  viewer: Viewer;
+  answeredPing: boolean;
+}
+
+/** Sends JSON, or drops a reader that has fallen too far behind. Its app catches up when it reconnects. */
+export function transmit({ socket }: Connection, json: string | Buffer): void {
+  if (socket.readyState !== socket.OPEN) return;
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(json, { binary: false });
+}
+
+export function sendFrame(connection: Connection, frame: ServerFrame): void {
+  transmit(connection, JSON.stringify(frame));
+}
