@@ -1,3 +1,4 @@
+import type { GroupRole } from './groups';
 import { textRule } from './rules';
 import { toMillis, type Instant } from './time';
 
@@ -20,13 +21,15 @@ export interface TodoStanding {
   state: TodoState;
 }
 
+type Placed = TodoStanding & { groupId: string | null };
+
 /** The state of a to-do that is not done. */
 export function unfinishedState({ mode, assigneeId }: Omit<TodoStanding, 'state'>): TodoState {
   return mode === 'open' && assigneeId ? 'claimed' : 'open';
 }
 
 /** Without its assignee, a to-do is open to its group. Outside a group it never gains an audience. */
-export function released({ mode, state, groupId }: TodoStanding & { groupId: string | null }): TodoStanding {
+export function released({ mode, state, groupId }: Placed): TodoStanding {
   return {
     mode: mode === 'open' || groupId ? 'open' : 'personal',
     assigneeId: null,
@@ -34,9 +37,13 @@ export function released({ mode, state, groupId }: TodoStanding & { groupId: str
   };
 }
 
-/** Where an edit leaves a to-do. One that stays open keeps its claim. */
-export function reassigned(before: TodoStanding, mode: TodoMode, assigneeId: string | null): TodoStanding {
-  const claimerId = mode === 'open' && before.mode === 'open' ? before.assigneeId : null;
+/** Where an edit leaves a to-do. One that stays open to the same people keeps its claim. */
+export function reassigned(
+  before: Placed,
+  { mode, assigneeId, groupId }: Omit<Placed, 'state'>,
+): TodoStanding {
+  const staysOpen = mode === 'open' && before.mode === 'open' && groupId === before.groupId;
+  const claimerId = staysOpen ? before.assigneeId : null;
   const after = { mode, assigneeId: mode === 'assigned' ? assigneeId : claimerId };
   return { ...after, state: before.state === 'done' ? 'done' : unfinishedState(after) };
 }
@@ -64,4 +71,13 @@ export function todoRank(todo: {
 }): number {
   if (todo.doneAt !== null) return FINISHED - toMillis(todo.doneAt);
   return todo.dueAt === null ? UNDATED + toMillis(todo.createdAt) : toMillis(todo.dueAt);
+}
+
+/** A to-do or a list is changed by whoever made it, and in a group also by its admins and moderators. */
+export function mayChange(
+  made: { creatorId: string },
+  userId: string,
+  role: GroupRole | null | undefined,
+): boolean {
+  return made.creatorId === userId || role === 'admin' || role === 'moderator';
 }

@@ -1,6 +1,7 @@
 import { precompiled } from '../db/precompiled';
 import type { ReadContext, Reader } from '../http/context';
 import { forbidden } from '../http/refusals';
+import { pairOf } from './access';
 
 const friendIds = precompiled((db, { userId }: { userId: string }) => {
   const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
@@ -20,4 +21,12 @@ export async function onlyFriends(ctx: ReadContext, userIds: string[]): Promise<
   const friends = new Set(others.length > 0 ? await friendIdsOf(ctx, ctx.me.id) : []);
   if (others.some((id) => !friends.has(id))) throw forbidden('You can only pick people who are your friends');
   return others;
+}
+
+const friendship = precompiled((db, { pair }: { pair: string }) =>
+  db.selectFrom('friendships').select('id').where('pair', '=', pair).where('status', '=', 'accepted'),
+);
+
+export async function areFriends({ db }: Reader, oneId: string, otherId: string): Promise<boolean> {
+  return (await friendship(db, { pair: pairOf(oneId, otherId) })).length > 0;
 }

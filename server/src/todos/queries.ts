@@ -1,10 +1,18 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Row, Tables } from '../db/tables';
 import type { Db } from '../db/types';
 
 export type TodoRow = Row<'todos'>;
 type TodoQuery<Selected> = SelectQueryBuilder<Tables, 'todos', Selected>;
 type DatedTodo = Pick<TodoRow, 'id' | 'title' | 'state' | 'mode' | 'groupId'> & { dueAt: number };
+
+/** Where a to-do or a list lives: in a group, or else with its creator. */
+export type Home = Pick<TodoRow, 'creatorId' | 'groupId'>;
+
+/** A condition on to-dos or on lists. */
+export function atHome({ creatorId, groupId }: Home): RawBuilder<SqlBool> {
+  return groupId ? sql`"groupId" = ${groupId}` : sql`"creatorId" = ${creatorId} and "groupId" is null`;
+}
 
 export function groupIdsOf(
   db: Db,
