@@ -1,7 +1,10 @@
-import { rmSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { copyFileSync, rmSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { inProject, SERVER_BUNDLE } from '../project';
+
+/** The holiday data's licence asks that its credit travels with it. */
+export const HOLIDAY_NOTICE = inProject('server/src/calendar/holidays.NOTICE.txt');
 
 // The bundled CommonJS libraries expect these.
 const COMMON_JS_GLOBALS = `import { createRequire as requireFrom } from 'node:module';
@@ -14,7 +17,7 @@ export async function bundleServer(): Promise<void> {
     entryPoints: [inProject('server/src/cli.ts')],
     outdir,
     bundle: true,
-    // Only the database engine in use is loaded.
+    // Only the database engine in use is loaded, and the holiday table only once it is needed.
     splitting: true,
     format: 'esm',
     platform: 'node',
@@ -23,4 +26,5 @@ export async function bundleServer(): Promise<void> {
     banner: { js: COMMON_JS_GLOBALS },
     logLevel: 'warning',
   });
+  copyFileSync(HOLIDAY_NOTICE, join(outdir, basename(HOLIDAY_NOTICE)));
 }

@@ -1,3 +1,57 @@
-import type { RouteTable } from './common';
+import { z } from 'zod';
+import { MAX_RANGE_DAYS } from '../calendar';
+import { RSVP_VALUES } from '../events';
+import { DAY } from '../time';
+import { id, instant, isoTime, type RouteTable } from './common';
 
-export const calendarRoutes = {} satisfies RouteTable;
+export const rangeQuery = z
+  .object({ from: instant, to: instant })
+  .refine(({ from, to }) => from < to, { path: ['to'], message: '`to` must come after `from`' })
+  .refine(({ from, to }) => to - from <= MAX_RANGE_DAYS * DAY, {
+    path: ['to'],
+    message: `Ask for up to ${MAX_RANGE_DAYS} days at a time`,
+  });
+
+const calendarEntry = z.object({
+  id: z.string(),
+  /** A slot is a time that a plan proposes. */
+  kind: z.enum(['event', 'slot', 'todo', 'busy']),
+  title: z.string(),
+  startsAt: isoTime,
+  /** A to-do starts and ends when it is due. */
+  endsAt: isoTime,
+  myRsvp: z.enum(RSVP_VALUES).nullish(),
+  planId: z.string().nullish(),
+  groupId: z.string().nullish(),
+  groupName: z.string().nullish(),
+});
+export type CalendarEntry = z.output<typeof calendarEntry>;
+
+const holiday = z.object({ countryCode: z.string(), date: z.iso.date(), localName: z.string() });
+export type Holiday = z.output<typeof holiday>;
+
+export const calendarRoutes = {
+  'GET /calendar': {
+    summary: "My events, open plans' times, dated to-dos and busy blocks. With `groupId`, one group's alone.",
+    query: rangeQuery.safeExtend({ groupId: id.optional() }),
+    answer: z.object({ entries: z.array(calendarEntry), holidays: z.array(holiday) }),
+  },
+  'GET /holidays': {
+    summary: "A country's public holidays: by default my country's, for every year in the table",
+    query: z.object({
+      countryCode: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .regex(/^[A-Z]{2}$/, 'A country code has two letters, such as DE')
+        .optional(),
+      year: z.coerce.number('A year looks like 2027').int('A year looks like 2027').optional(),
+    }),
+    answer: z.object({ holidays: z.array(holiday) }),
+  },
+  'GET /events/:id/ics': { summary: 'An event as an iCalendar file (text/calendar)' },
+  'GET /events/:id/calendar-file': {
+    summary: 'The same file inside JSON, for an app that saves it itself',
+    answer: z.object({ fileName: z.string(), content: z.string() }),
+  },
+} satisfies RouteTable;

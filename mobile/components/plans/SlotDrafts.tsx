@@ -1,11 +1,20 @@
 import { dayText, hoursText, spanText, type Span } from '@social-plans/core';
-import { bySoonest, hasEnded, MAX_SLOTS, MIN_SLOTS, slotsProblem } from '@social-plans/core/plans';
+import {
+  bySoonest,
+  hasEnded,
+  isSameSpan,
+  MAX_SLOTS,
+  MIN_SLOTS,
+  slotsProblem,
+} from '@social-plans/core/plans';
 import { dayOfSlot, withDaysToggled, withHoursChanged, type Hours } from '@social-plans/core/slotDrafts';
 import { dayAt, USUAL_DAY_PART } from '@social-plans/core/timeInput';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SuggestTimes } from '@/components/busy/SuggestTimes';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
 import { ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/Txt';
@@ -16,8 +25,15 @@ import { useNow } from '@/hooks/useNow';
 import { viewerZone } from '@/utils/viewerZone';
 import { SlotSheet } from './SlotSheet';
 
+interface Props {
+  slots: Span[];
+  inviteeIds?: string[];
+  groupId?: string;
+  onChange(slots: Span[]): void;
+}
+
 /** A new plan's times: one tap on a day proposes it, and each can then get hours of its own. */
-export function SlotDrafts({ slots, onChange }: { slots: Span[]; onChange(slots: Span[]): void }): ReactNode {
+export function SlotDrafts({ slots, inviteeIds = [], groupId, onChange }: Props): ReactNode {
   const now = useNow();
   const [hours, setHours] = useState<Hours>(USUAL_DAY_PART);
   const [editing, setEditing] = useState<{ slot: Span | null } | null>(null);
@@ -27,6 +43,12 @@ export function SlotDrafts({ slots, onChange }: { slots: Span[]; onChange(slots:
     const next = withDaysToggled(slots, days, hours, viewerZone);
     if (next.length > MAX_SLOTS) toast(slotsProblem(next)!);
     else onChange(next);
+  }
+
+  function addSuggested(windows: Span[]): void {
+    const next = [...slots, ...windows.filter((window) => !slots.some((slot) => isSameSpan(slot, window)))];
+    if (next.length > MAX_SLOTS) toast(`${slotsProblem(next)}, so not all were added`);
+    onChange(next.slice(0, MAX_SLOTS).sort(bySoonest));
   }
 
   return (
@@ -75,13 +97,16 @@ export function SlotDrafts({ slots, onChange }: { slots: Span[]; onChange(slots:
         ))}
       </View>
       {slots.length < MAX_SLOTS && (
-        <Button
-          small
-          kind="secondary"
-          icon="add"
-          label="Add an exact time"
-          onPress={() => setEditing({ slot: null })}
-        />
+        <Inline wraps>
+          <SuggestTimes inviteeIds={inviteeIds} groupId={groupId} onPick={addSuggested} />
+          <Button
+            small
+            kind="secondary"
+            icon="add"
+            label="Add an exact time"
+            onPress={() => setEditing({ slot: null })}
+          />
+        </Inline>
       )}
       {editing && (
         <SlotSheet

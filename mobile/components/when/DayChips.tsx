@@ -2,7 +2,7 @@ import { addDays, dayName, weekendDays } from '@social-plans/core/timeInput';
 import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { LazyCalendar } from './LazyCalendar';
+import { DayBrowser } from './DayBrowser';
 
 const DAYS_OFFERED = 7;
 
@@ -45,7 +45,8 @@ export function DayChips({ label, today, from = today, selected, multiple, onPic
         />
       </ChipRow>
       {browsing && (
-        <LazyCalendar
+        <DayBrowser
+          today={today}
           value={selected.at(-1) ?? null}
           earliest={from}
           onChange={(day) => {

@@ -4,7 +4,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { CalendarProps } from './MonthCalendar';
 
 const unavailable = (): ReactNode => (
-  <ErrorText>The calendar needs a connection the first time. The days above work offline.</ErrorText>
+  <ErrorText>The month needs a connection the first time. Everything else here works offline.</ErrorText>
 );
 
 function loadCalendar(): Promise<{ default: ComponentType<CalendarProps> }> {

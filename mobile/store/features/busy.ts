@@ -1,1 +1,40 @@
-export {};
+import { spanText, type Span } from '@social-plans/core';
+import type { BusySharing } from '@social-plans/core/contract';
+import { viewerZone } from '@/utils/viewerZone';
+import { defineRead, defineWrite, patch } from '../definitions';
+import { putOnCalendar, takeOffCalendar } from './calendar';
+
+// Other people's times stay off the disk, so that they are gone once sharing ends.
+export const busyTimesRead = defineRead('GET /busy', {
+  topics: ({ userId }) => [`busy:${userId}`],
+  fleeting: true,
+});
+export const busyFriendsRead = defineRead('GET /busy/friends', { topics: () => ['busy'], fleeting: true });
+export const busySharingRead = defineRead('GET /busy/sharing', { topics: () => ['busySharing', 'circles'] });
+
+type Block = Span & { id: string };
+
+export const markBusy = defineWrite('POST /busy', {
+  name: 'busy.add',
+  request: (block: Block) => ({ body: block }),
+  describe: (block) => `Your busy time on ${spanText(block, viewerZone)}`,
+  apply: (block) => [putOnCalendar({ ...block, kind: 'busy', title: 'Busy' })],
+  stale: () => ['calendar'],
+  creates: ({ id }) => [id],
+});
+
+export const unmarkBusy = defineWrite('DELETE /busy/:id', {
+  name: 'busy.remove',
+  request: ({ id }: Block) => ({ params: { id } }),
+  describe: (block) => `Removing your busy time on ${spanText(block, viewerZone)}`,
+  apply: ({ id }) => [takeOffCalendar(id)],
+  stale: () => ['calendar'],
+});
+
+export const setBusySharing = defineWrite('PUT /busy/sharing', {
+  name: 'busy.share',
+  request: (sharing: BusySharing) => ({ body: sharing }),
+  describe: () => 'Changing who sees your busy times',
+  apply: (sharing) => [patch(busySharingRead, {}, (held) => Object.assign(held, sharing))],
+  stale: () => ['busySharing'],
+});

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { MyCalendar } from '@/components/calendar/MyCalendar';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+
+export default function CalendarPage(): ReactNode {
+  return (
+    <Page>
+      <PageHeader title="Calendar" />
+      <MyCalendar />
+    </Page>
+  );
+}

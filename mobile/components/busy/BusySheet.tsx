@@ -1,0 +1,32 @@
+import { fromWallSpan, type Span } from '@social-plans/core';
+import { USUAL_DAY_PART } from '@social-plans/core/timeInput';
+import type { ReactNode } from 'react';
+import { SlotSheet } from '@/components/plans/SlotSheet';
+import { useClient } from '@/hooks/useClient';
+import { markBusy } from '@/store/features/busy';
+import { newId } from '@/utils/newId';
+import { viewerZone } from '@/utils/viewerZone';
+
+export function BusySheet({
+  day,
+  onAdded,
+  onClose,
+}: {
+  day: string;
+  onAdded(span: Span): void;
+  onClose(): void;
+}): ReactNode {
+  const { submit } = useClient();
+  return (
+    <SlotSheet
+      caption="Events that you host or are going to already count as busy."
+      slot={fromWallSpan({ day, ...USUAL_DAY_PART }, viewerZone)}
+      others={[]}
+      onSave={(span) => {
+        void submit(markBusy, { id: newId(), ...span });
+        onAdded(span);
+      }}
+      onClose={onClose}
+    />
+  );
+}

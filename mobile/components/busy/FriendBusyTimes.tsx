@@ -1,0 +1,35 @@
+import { fromWallSpan, spanText } from '@social-plans/core';
+import { SUGGESTION_DAYS } from '@social-plans/core/busy';
+import { addDays } from '@social-plans/core/timeInput';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useToday } from '@/components/calendar/useToday';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { useRead } from '@/hooks/useRead';
+import { busyTimesRead } from '@/store/features/busy';
+import { viewerZone } from '@/utils/viewerZone';
+
+export function FriendBusyTimes({ userId }: { userId: string }): ReactNode {
+  const day = useToday();
+  const days = { day, start: '00:00', end: '00:00', endDay: addDays(day, SUGGESTION_DAYS + 1) };
+  const { startsAt: from, endsAt: to } = fromWallSpan(days, viewerZone);
+  return (
+    <Loaded read={useRead(busyTimesRead, { userId, from, to })}>
+      {({ blocks }) => (
+        <View>
+          {blocks.map((block) => (
+            <ListRow
+              key={block.startsAt}
+              icon="remove-circle-outline"
+              title="Busy"
+              caption={spanText(block, viewerZone)}
+            />
+          ))}
+          {blocks.length === 0 && <EmptyState icon="sunny-outline" text="Nothing is marked busy." />}
+        </View>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,28 @@
+import { dayName } from '@social-plans/core/timeInput';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import type { CalendarRow } from './calendarRows';
+import { EntryRow } from './EntryRow';
+
+export function CalendarLine({ row, today }: { row: CalendarRow; today: string }): ReactNode {
+  switch (row.type) {
+    case 'day':
+      return <SectionLabel>{dayName(row.day, today)}</SectionLabel>;
+    case 'entry':
+      return <EntryRow entry={row.entry} day={row.day} />;
+    case 'holiday':
+      return <ListRow icon="flag-outline" title={row.name} caption="Public holiday" />;
+    case 'free':
+      return (
+        <Txt tone="muted" style={styles.free}>
+          Nothing planned
+        </Txt>
+      );
+  }
+}
+
+const styles = StyleSheet.create({ free: { paddingVertical: space.tight } });

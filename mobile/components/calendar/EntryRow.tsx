@@ -1,0 +1,67 @@
+import { spanText } from '@social-plans/core';
+import { hoursOnDay } from '@social-plans/core/calendar';
+import type { CalendarEntry } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListRow } from '@/components/ui/ListRow';
+import { toast } from '@/components/ui/toast';
+import { useClient } from '@/hooks/useClient';
+import { markBusy, unmarkBusy } from '@/store/features/busy';
+import { newId } from '@/utils/newId';
+import { viewerZone } from '@/utils/viewerZone';
+
+const ANSWER_WORDS = { going: 'Going', maybe: 'Maybe', declined: "Can't come" };
+
+function lookOf({ kind, id, planId, myRsvp }: CalendarEntry): {
+  icon: IconName;
+  note?: string;
+  path?: string;
+} {
+  switch (kind) {
+    case 'event':
+      return {
+        icon: myRsvp === 'going' ? 'calendar' : 'calendar-outline',
+        note: myRsvp ? ANSWER_WORDS[myRsvp] : 'Not answered',
+        path: `/event/${id}`,
+      };
+    case 'slot':
+      return { icon: 'help-circle-outline', note: 'Proposed', path: `/plan/${planId}` };
+    case 'todo':
+      return { icon: 'checkbox-outline', note: 'To-do', path: `/todo/${id}` };
+    case 'busy':
+      return { icon: 'remove-circle-outline' };
+  }
+}
+
+export function EntryRow({ entry, day }: { entry: CalendarEntry; day: string }): ReactNode {
+  const { submit } = useClient();
+  const { icon, note, path } = lookOf(entry);
+
+  function remove({ id, startsAt, endsAt }: CalendarEntry): void {
+    void submit(unmarkBusy, { id, startsAt, endsAt });
+    toast('Busy time removed', {
+      label: 'Undo',
+      onPress: () => void submit(markBusy, { id: newId(), startsAt, endsAt }),
+    });
+  }
+
+  return (
+    <ListRow
+      icon={icon}
+      title={entry.title}
+      caption={[hoursOnDay(entry, day, viewerZone), note, entry.groupName].filter(Boolean).join(' · ')}
+      onPress={path ? () => router.push(path) : undefined}
+    >
+      {entry.kind === 'busy' && (
+        <IconDisc
+          icon="close"
+          ground="none"
+          label={`Remove busy time ${spanText(entry, viewerZone)}`}
+          onPress={() => remove(entry)}
+        />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { toast } from '@/components/ui/toast';
+import { useCall } from '@/hooks/useCall';
+import { handOverCalendarFile } from './handOverCalendarFile';
+
+export function SaveEventFile({ event }: { event: { id: string } }): ReactNode {
+  const { call, busy } = useCall();
+
+  async function save(): Promise<void> {
+    const outcome = await call('GET /events/:id/calendar-file', { params: { id: event.id } });
+    if (!outcome.ok) return toast(outcome.failure.message);
+    await handOverCalendarFile(outcome.value.fileName, outcome.value.content).catch(() =>
+      toast("The file couldn't be saved on this device"),
+    );
+  }
+
+  return (
+    <Button
+      small
+      kind="secondary"
+      icon="download-outline"
+      label="Save to calendar"
+      busy={busy}
+      onPress={() => void save()}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { pageTitle, steppedDay, type CalendarView } from '@social-plans/core/calendar';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
+import { Txt } from '@/components/ui/Txt';
+
+interface Props {
+  view: CalendarView;
+  /** Days are YYYY-MM-DD. */
+  day: string;
+  today: string;
+  offersToday?: boolean;
+  onChange(day: string): void;
+}
+
+/** Names the month or the days in view, and turns to the next or the one before. */
+export function PageStepper({ view, day, today, offersToday, onChange }: Props): ReactNode {
+  const step = (steps: number) => () => onChange(steppedDay(view, day, steps, today));
+  return (
+    <Inline style={styles.row}>
+      <Txt role="heading" aria-level={2} aria-live="polite" variant="row" style={styles.title}>
+        {pageTitle(view, day)}
+      </Txt>
+      {offersToday && day !== today && <Chip label="Today" onPress={() => onChange(today)} />}
+      <IconDisc icon="chevron-back" ground="none" label="Previous" onPress={step(-1)} />
+      <IconDisc icon="chevron-forward" ground="none" label="Next" onPress={step(1)} />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: 0, marginEnd: -10 }, title: { flex: 1 } });
