@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { displayNameRule, emailRule, handleRule, passwordRule } from '../accounts';
+import { NOTICE_AREAS } from '../noticeAreas';
 import { isoTime, text, type RouteTable } from './common';
 
 const visibility = z.enum(['public', 'private']);
+const mutedNotices = z.array(z.enum(NOTICE_AREAS)).max(NOTICE_AREAS.length);
 
 export const sessionAnswer = z.object({
   token: z.string(),
@@ -25,6 +27,7 @@ const me = z.object({
   countryCode: z.string().nullable(),
   inviteCode: z.string(),
   inviteUrl: z.string(),
+  mutedNotices,
   createdAt: isoTime,
 });
 export type Me = z.output<typeof me>;
@@ -37,6 +40,7 @@ export const accountRoutes = {
   },
   'DELETE /session': { summary: 'Sign out' },
   'GET /me': { summary: 'My profile', answer: me },
+  'DELETE /me': { summary: 'Delete my account' },
   'GET /places': {
     summary: 'The countries and cities that a profile picks from',
     answer: z.object({
@@ -53,6 +57,7 @@ export const accountRoutes = {
         displayName: text(displayNameRule),
         handle: text(handleRule),
         visibility,
+        mutedNotices,
         countryCode: z
           .string()
           .trim()

@@ -15,13 +15,14 @@ export async function describeMe(ctx: Reader, userId: string): Promise<Me> {
     ...user,
     kind: user.kind === 'guest' ? 'guest' : 'member',
     inviteUrl: inviteUrl(ctx.services, user.inviteCode),
+    mutedNotices: JSON.parse(user.mutedNotices) as Me['mutedNotices'],
     createdAt: toIso(user.createdAt),
   };
 }
 
 export async function changeProfile(ctx: WriteContext, changes: ParsedBody<'PATCH /me'>): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  const { handle, homeLat, homeLng } = changes;
+  const { handle, homeLat, homeLng, mutedNotices } = changes;
   await ctx.db
     .updateTable('users')
     .set({
@@ -29,8 +30,11 @@ export async function changeProfile(ctx: WriteContext, changes: ParsedBody<'PATC
       handleKey: handle && handleKey(handle),
       homeLat: homeLat && roundCoordinate(homeLat),
       homeLng: homeLng && roundCoordinate(homeLng),
+      mutedNotices: mutedNotices && JSON.stringify(mutedNotices),
     })
     .where('id', '=', ctx.me.id)
+    // A change that was under way when the account was deleted must not bring the name back.
+    .where('kind', '!=', 'deleted')
     .execute()
     .catch((error: unknown) => {
       throw isDuplicate(error)

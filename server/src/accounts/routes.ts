@@ -2,6 +2,7 @@ import { allPlaces } from '@social-plans/core/placeList';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { endSessions } from '../http/sessions';
 import { emailSignIn } from './emailSignIn';
+import { eraseAccount } from './erasure';
 import { changeProfile, describeMe } from './profile';
 
 export const accountHandlers: Handler[] = [
@@ -13,6 +14,7 @@ export const accountHandlers: Handler[] = [
     run: (ctx, me) => endSessions(ctx, me.id, me.tokenHash),
   }),
   read('GET /me', { openToGuests: true, access: myself, run: (ctx, me) => describeMe(ctx, me.id) }),
+  write('DELETE /me', { keepsNoReceipt: true, access: myself, run: (ctx, me) => eraseAccount(ctx, me.id) }),
   read('GET /places', { access: myself, run: async () => allPlaces() }),
   write('PATCH /me', {
     // The answer holds the invite link. Sending the same change twice does no harm.

@@ -1,9 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import type { NoticeArea } from '@social-plans/core/noticeAreas';
+import { sql } from 'kysely';
 import type { Writer } from '../http/context';
 
 interface NewNotice {
   /** `<area>.<what>`, such as `event.cancelled`. */
-  kind: `${'friend' | 'plan' | 'event' | 'bring' | 'cost' | 'todo' | 'idea' | 'group'}.${string}`;
+  kind: `${NoticeArea}.${string}`;
   /** Who did it. Their present name is put before `text` when it is read, and they are not told themselves. */
   actorId?: string;
   text: string;
@@ -14,12 +16,26 @@ interface NewNotice {
   onceKey?: string;
 }
 
+/** Leaves out whoever has turned the notice's area off. */
 export async function notify(ctx: Writer, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const recipients = [...new Set(userIds)].filter((userId) => userId !== notice.actorId);
   if (recipients.length === 0) return;
+  const { kind, actorId = null, text, path, subjectId = null, onceKey = null } = notice;
+  const fields = { kind, actorId, text, path, subjectId, onceKey, createdAt: ctx.now };
+  const entries = ctx.db
+    .selectFrom('users')
+    .select((eb) => [
+      sql`${randomBytes(12).toString('hex')} || "id"`.as('id'),
+      'id as userId',
+      ...Object.entries(fields).map(([name, value]) => eb.val(value).as(name)),
+    ])
+    .where('id', 'in', recipients)
+    .where('kind', '!=', 'deleted')
+    .where('mutedNotices', 'not like', `%"${kind.split('.')[0]}"%`);
   const told = await ctx.db
     .insertInto('notifications')
-    .values(recipients.map((userId) => ({ id: randomUUID(), userId, ...notice, createdAt: ctx.now })))
+    .columns(['id', 'userId', ...(Object.keys(fields) as (keyof typeof fields)[])])
+    .expression(entries)
     .onConflict((clash) => clash.doNothing())
     .returning('userId')
     .execute();

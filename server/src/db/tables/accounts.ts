@@ -17,6 +17,8 @@ export interface AccountTables {
     homeLng: number | null;
     countryCode: string | null;
     inviteCode: string;
+    /** A JSON list of the notice areas that are turned off. */
+    mutedNotices: Generated<string>;
     createdAt: number;
   };
   passwords: { email: string; userId: string; hash: string };
