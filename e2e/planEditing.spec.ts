@@ -42,9 +42,7 @@ test('the organizer moves, adds and removes times, renames, invites and cancels'
   await button(page, 'Next').click();
   const later = new Date();
   later.setUTCMonth(later.getUTCMonth() + 1, 15);
-  const day = page.getByTestId(
-    `react-native-paper-dates-day-${later.getUTCFullYear()}-${later.getUTCMonth()}-15`,
-  );
+  const day = page.getByTestId(`day-${later.toISOString().slice(0, 10)}`);
   await expect(day).toBeInViewport();
   await picture(page, 'plan-calendar');
   await day.click();

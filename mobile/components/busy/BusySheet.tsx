@@ -19,6 +19,7 @@ export function BusySheet({
   const { submit } = useClient();
   return (
     <SlotSheet
+      title="Add a busy time"
       caption="Events that you host or are going to already count as busy."
       slot={fromWallSpan({ day, ...USUAL_DAY_PART }, viewerZone)}
       others={[]}

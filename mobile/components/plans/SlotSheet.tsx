@@ -13,12 +13,13 @@ interface Props {
   /** The time to change, or null for a new one. */
   slot: Span | null;
   others: Span[];
+  title?: string;
   caption?: string;
   onSave(span: Span): void;
   onClose(): void;
 }
 
-export function SlotSheet({ slot, others, caption, onSave, onClose }: Props): ReactNode {
+export function SlotSheet({ slot, others, title, caption, onSave, onClose }: Props): ReactNode {
   const [span, setSpan] = useState(slot);
   const [pickerProblem, setPickerProblem] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -33,7 +34,7 @@ export function SlotSheet({ slot, others, caption, onSave, onClose }: Props): Re
 
   return (
     <Sheet
-      title={slot ? 'Change this time' : 'Add a time'}
+      title={title ?? (slot ? 'Change this time' : 'Add a time')}
       caption={caption}
       onClose={onClose}
       footer={
