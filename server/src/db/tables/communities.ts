@@ -1,1 +1,15 @@
-export type CommunityTables = Record<never, never>;
+import type { LinkState } from '@social-plans/core/communities';
+import type { Generated } from 'kysely';
+
+export interface CommunityTables {
+  communities: {
+    id: string;
+    version: Generated<number>;
+    ownerId: string;
+    name: string;
+    /** The name's `searchForm`. */
+    searchName: string;
+    createdAt: number;
+  };
+  communityLinks: { communityId: string; groupId: string; state: LinkState; since: number };
+}

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CommunityView } from '@/components/communities/CommunityView';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useRead } from '@/hooks/useRead';
+import { communityRead } from '@/store/features/communities';
+
+export default function CommunityPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useRead(communityRead, { id });
+  return (
+    <Page>
+      <Loaded read={read}>{(page) => <CommunityView page={page} />}</Loaded>
+    </Page>
+  );
+}
