@@ -1,33 +1,36 @@
-import { groupedBy } from '@social-plans/core/bring/order';
-import { searchByWords } from '@social-plans/core';
-import type { Profile } from '@social-plans/core/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { Field } from '@/components/ui/Field';
+import { CircleChips } from '@/components/circles/CircleChips';
 import { Spinner } from '@/components/ui/Spinner';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/theme';
 import { useRead } from '@/hooks/useRead';
 import { friendsRead } from '@/store/features/friends';
 import { CopyInviteButton } from './CopyInviteButton';
+import { PeopleChips } from './PeopleChips';
 import { useFriends } from './useFriends';
-
-/** It sits inside forms that scroll, so the rest are reached by searching. */
-const MOST_CHIPS = 12;
 
 interface Props {
   selectedIds: string[];
   onChange(ids: string[]): void;
   excludeIds?: string[];
+  offersCircles?: boolean;
 }
 
-export function FriendPicker({ selectedIds, onChange, excludeIds = [] }: Props): ReactNode {
+/** Adds them all, or takes them all out if none was missing. */
+function toggled(selectedIds: string[], ids: string[]): string[] {
+  const missing = ids.filter((id) => !selectedIds.includes(id));
+  return missing.length > 0 ? [...selectedIds, ...missing] : selectedIds.filter((id) => !ids.includes(id));
+}
+
+export function FriendPicker({
+  selectedIds,
+  onChange,
+  excludeIds = [],
+  offersCircles = true,
+}: Props): ReactNode {
   const { data, failure } = useRead(friendsRead, {});
   const friends = useFriends();
-  const [typed, setTyped] = useState('');
 
   if (!data) return failure ? <Txt tone="muted">{failure.message}</Txt> : <Spinner />;
   if (friends.length === 0) {
@@ -42,47 +45,19 @@ export function FriendPicker({ selectedIds, onChange, excludeIds = [] }: Props):
   const offered = friends.filter(({ id }) => !excludeIds.includes(id));
   if (offered.length === 0) return <Txt tone="muted">All your friends are already included.</Txt>;
 
-  const matches = searchByWords(offered, typed, ({ displayName, handle }) => `${displayName} ${handle}`);
-  const first = matches.slice(0, MOST_CHIPS);
-  const shown = [
-    ...first,
-    ...offered.filter((each) => selectedIds.includes(each.id) && !first.includes(each)),
-  ];
-  const hidden = matches.filter((each) => !shown.includes(each)).length;
-  const namesakes = groupedBy(offered, ({ displayName }) => displayName);
-  const labelOf = ({ displayName, handle }: Profile): string =>
-    namesakes.get(displayName)!.length > 1 ? `${displayName} @${handle}` : displayName;
-
+  const toggle = (ids: string[]): void => onChange(toggled(selectedIds, ids));
   return (
     <View style={styles.picker}>
-      {(offered.length > MOST_CHIPS || typed !== '') && (
-        <Field bare label="Search your friends" autoCorrect={false} value={typed} onChangeText={setTyped} />
+      {offersCircles && (
+        <CircleChips offeredIds={offered.map(({ id }) => id)} selectedIds={selectedIds} onPick={toggle} />
       )}
-      <ChipRow label="Friends">
-        {shown.map((friend) => {
-          const selected = selectedIds.includes(friend.id);
-          return (
-            <Chip
-              key={friend.id}
-              role="checkbox"
-              label={labelOf(friend)}
-              aria-label={labelOf(friend)}
-              leading={<Avatar person={friend} size={24} />}
-              selected={selected}
-              onPress={() =>
-                onChange(
-                  selected ? selectedIds.filter((id) => id !== friend.id) : [...selectedIds, friend.id],
-                )
-              }
-            />
-          );
-        })}
-      </ChipRow>
-      {(hidden > 0 || matches.length === 0) && (
-        <Txt variant="meta" tone="muted">
-          {hidden > 0 ? `Search to find the other ${hidden}.` : 'No friend matches that.'}
-        </Txt>
-      )}
+      <PeopleChips
+        kind="friends"
+        role="checkbox"
+        people={offered}
+        selectedIds={selectedIds}
+        onPick={({ userId }) => toggle([userId])}
+      />
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { NewTodoForm as default } from '@/components/todos/NewTodoForm';

@@ -1,0 +1,65 @@
+import { circleNameRule, MAX_CIRCLE_MEMBERS } from '@social-plans/core/circles';
+import type { Circle } from '@social-plans/core/contract';
+import { useState, type ReactNode } from 'react';
+import { FriendPicker } from '@/components/friends/FriendPicker';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Field } from '@/components/ui/Field';
+import { FormPage } from '@/components/ui/FormPage';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useClient } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { changeCircle, dropCircle, formCircle } from '@/store/features/circles';
+import { goBack } from '@/utils/navigation';
+import { newId } from '@/utils/newId';
+
+/** Makes a circle, or changes the one that it is given. */
+export function CircleForm({ circle }: { circle?: Circle }): ReactNode {
+  const { submit } = useClient();
+  const form = useForm({ name: circleNameRule }, circle);
+  const [pickedIds, setPickedIds] = useState<string[]>();
+  const [deleting, setDeleting] = useState(false);
+  const memberIds = pickedIds ?? circle?.memberIds ?? [];
+  const tooMany = memberIds.length - MAX_CIRCLE_MEMBERS;
+
+  function save(): boolean {
+    const words = form.check();
+    if (!words || tooMany > 0) return false;
+    if (circle) void submit(changeCircle, { id: circle.id, ...words, memberIds });
+    else void submit(formCircle, { id: newId(), ...words, memberIds });
+    goBack();
+    return true;
+  }
+
+  return (
+    <FormPage
+      title={circle ? 'Edit circle' : 'New circle'}
+      submitLabel={circle ? 'Save' : 'Create circle'}
+      dirty={!deleting && (form.dirty || pickedIds !== undefined)}
+      error={tooMany > 0 ? `A circle holds up to ${MAX_CIRCLE_MEMBERS} friends. Take out ${tooMany}.` : null}
+      onSubmit={save}
+    >
+      <Field
+        label="Name"
+        placeholder="Climbing crew"
+        hint="Only you see your circles."
+        {...form.field('name')}
+      />
+      <SectionLabel>{`Members · ${memberIds.length} of ${MAX_CIRCLE_MEMBERS}`}</SectionLabel>
+      <FriendPicker offersCircles={false} selectedIds={memberIds} onChange={setPickedIds} />
+      {circle && <Button kind="danger" label="Delete circle" onPress={() => setDeleting(true)} />}
+      {circle && deleting && (
+        <ConfirmSheet
+          title={`Delete ${circle.name}?`}
+          caption="You stay friends. They stop seeing the ideas, status and busy times shared with this circle."
+          confirmLabel="Delete"
+          onConfirm={() => {
+            goBack();
+            void submit(dropCircle, { id: circle.id, name: circle.name });
+          }}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormPage>
+  );
+}

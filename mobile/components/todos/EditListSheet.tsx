@@ -1,0 +1,50 @@
+import type { TodoList } from '@social-plans/core/contract';
+import { todoListNameRule } from '@social-plans/core/todos';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Field } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { useClient } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { dropTodoList, renameTodoList } from '@/store/features/todos';
+
+export function EditListSheet({ list, onClose }: { list: TodoList; onClose(): void }): ReactNode {
+  const { submit } = useClient();
+  const form = useForm({ name: todoListNameRule }, list);
+  const [deleting, setDeleting] = useState(false);
+  const { id, name } = list;
+
+  function rename(): void {
+    const words = form.check();
+    if (!words) return;
+    if (form.dirty) void submit(renameTodoList, { id, ...words });
+    onClose();
+  }
+
+  if (deleting) {
+    return (
+      <ConfirmSheet
+        title={`Delete ${name}?`}
+        caption="Its to-dos are deleted with it, for everyone who sees them."
+        confirmLabel="Delete"
+        onConfirm={() => submit(dropTodoList, { id, name })}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title="Edit list"
+      onClose={onClose}
+      footer={
+        <>
+          <Button grow kind="danger" label="Delete list" onPress={() => setDeleting(true)} />
+          <Button grow label="Save" onPress={rename} />
+        </>
+      }
+    >
+      <Field label="Name" onSubmitEditing={rename} {...form.field('name')} />
+    </Sheet>
+  );
+}

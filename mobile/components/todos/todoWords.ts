@@ -1,0 +1,25 @@
+import type { Person, Todo } from '@social-plans/core/contract';
+import { dueText } from '@social-plans/core/todoDue';
+import { isOverdue } from '@social-plans/core/todos';
+import { viewerZone } from '@/utils/viewerZone';
+
+export const UNCONFIRMED = 'Not confirmed yet';
+
+export function nameFor({ userId, displayName }: Person, meId: string): string {
+  return userId === meId ? 'you' : displayName;
+}
+
+/** Whose it is. Null where that is plain from the row's control. */
+export function holderText({ mode, creator, assignee }: Todo, meId: string): string | null {
+  if (!assignee) return creator.userId === meId ? null : `From ${creator.displayName}`;
+  if (mode === 'open') return `Claimed by ${nameFor(assignee, meId)}`;
+  const isFromAnother = assignee.userId === meId && creator.userId !== meId;
+  return isFromAnother ? `${creator.displayName} assigned you` : `Assigned to ${nameFor(assignee, meId)}`;
+}
+
+export function timingText(todo: Todo, now: number): string | null {
+  if (todo.state === 'done') return 'Done';
+  if (!todo.dueAt) return null;
+  const due = dueText(todo.dueAt, viewerZone, now);
+  return isOverdue(todo, now) ? `Overdue · ${due}` : due;
+}
