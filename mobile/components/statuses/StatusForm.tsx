@@ -1,6 +1,6 @@
 import type { OwnStatus } from '@social-plans/core/contract';
 import { emojiRule } from '@social-plans/core/statuses';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -25,10 +25,19 @@ export function StatusForm({ current }: { current: OwnStatus | null }): ReactNod
   const { submit } = useClient();
   const me = useMe();
   const form = useForm({ emoji: emojiRule }, { emoji: current?.emoji ?? QUICK_EMOJI[0] });
-  const [times, setTimes] = useState(() => choiceFor(current, Date.now()));
-  const [viewers, setViewers] = useState<StatusViewers>(current ?? ALL_FRIENDS);
+  const [first] = useState(() => ({
+    times: choiceFor(current, Date.now()),
+    viewers: current ?? ALL_FRIENDS,
+  }));
+  const [times, setTimes] = useState(first.times);
+  const [viewers, setViewers] = useState<StatusViewers>(first.viewers);
+  const [cleared, setCleared] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const emoji = form.field('emoji');
+  const dirty = !cleared && (form.dirty || times !== first.times || viewers !== first.viewers);
+
+  // One render later, so that leaving does not ask about the edits.
+  useEffect(() => (cleared ? goBack() : undefined), [cleared]);
 
   function share(): boolean {
     const words = form.check();
@@ -46,11 +55,11 @@ export function StatusForm({ current }: { current: OwnStatus | null }): ReactNod
 
   function clear(): void {
     void submit(clearStatus, {});
-    goBack();
+    setCleared(true);
   }
 
   return (
-    <FormPage title="Set status" submitLabel="Share status" error={error} onSubmit={share}>
+    <FormPage title="Set status" submitLabel="Share status" dirty={dirty} error={error} onSubmit={share}>
       <View style={styles.choice}>
         <Field label="Emoji" autoCorrect={false} selectTextOnFocus {...emoji} />
         <ChipRow scrolls role="radiogroup" label="Quick picks">

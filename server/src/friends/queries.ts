@@ -1,15 +1,24 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { precompiled } from '../db/precompiled';
+import type { Tables } from '../db/tables';
+import type { Db } from '../db/types';
 import type { ReadContext, Reader } from '../http/context';
 import { forbidden } from '../http/refusals';
 import { pairOf } from './access';
 
-const friendIds = precompiled((db, { userId }: { userId: string }) => {
+/** The ids of someone's friends, for use inside another query. */
+export function friendsQuery(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'friendships', { id: string }> {
   const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
   return accepted
     .select('addresseeId as id')
     .where('requesterId', '=', userId)
     .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
-});
+}
+
+const friendIds = precompiled((db, { userId }: { userId: string }) => friendsQuery(db, userId));
 
 export async function friendIdsOf({ db }: Reader, userId: string): Promise<string[]> {
   return (await friendIds(db, { userId })).map(({ id }) => id);

@@ -1,13 +1,15 @@
 import { toIso } from '@social-plans/core';
 import { groupedBy } from '@social-plans/core/bring/order';
-import type { Idea } from '@social-plans/core/contract';
+import type { Idea, Person } from '@social-plans/core/contract';
 import { PERSON_COLUMNS } from '../accounts/users';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/refusals';
 
 const FACES = 3;
 
-function likesOf({ db, me }: ReadContext, ideaIds: string[], everyone: boolean) {
+type Like = Person & { ideaId: string; total: number };
+
+function likesOf({ db, me }: ReadContext, ideaIds: string[], everyone: boolean): Promise<Like[]> {
   const ranked = db
     .selectFrom('ideaLikes')
     .select(({ fn }) => [

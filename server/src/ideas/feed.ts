@@ -1,7 +1,7 @@
 import type { Idea } from '@social-plans/core/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../db/tables';
-import type { Db } from '../db/types';
+import { friendsQuery } from '../friends/queries';
 import type { ReadContext, Reader } from '../http/context';
 import { pageOf } from '../http/paging';
 import { describeIdeas } from './describe';
@@ -9,18 +9,6 @@ import { describeIdeas } from './describe';
 const PAGE_SIZE = 20;
 
 type IdeaPositions = SelectQueryBuilder<Tables, 'ideas', { id: string; createdAt: number }>;
-
-/** The same set as `friendIdsOf`, for use inside a query. */
-export function friendsQuery(
-  db: Db,
-  userId: string,
-): SelectQueryBuilder<Tables, 'friendships', { id: string }> {
-  const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
-  return accepted
-    .select('addresseeId as id')
-    .where('requesterId', '=', userId)
-    .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
-}
 
 export function liveIdeas({ db, now }: Reader): IdeaPositions {
   return db

@@ -3,8 +3,8 @@ import type { FriendStatus, OwnStatus } from '@social-plans/core/contract';
 import { PERSON_COLUMNS } from '../accounts/users';
 import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/tables';
+import { friendsQuery } from '../friends/queries';
 import type { ReadContext, Reader } from '../http/context';
-import { friendsQuery } from '../ideas/feed';
 
 export type StatusRow = Row<'statuses'>;
 type Moment = { userId: string; now: number };
