@@ -3,6 +3,7 @@ import { fold, searchForm } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const SESSION_IDLE_DAYS = 60;
+export const RESET_LINK_HOURS = 2;
 export const MIN_PASSWORD_LENGTH = 8;
 /** Requests that I have sent count too. */
 export const MAX_FRIENDS = 2000;

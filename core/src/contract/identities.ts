@@ -1,3 +1,46 @@
-import type { RouteTable } from './common';
+import { z } from 'zod';
+import { emailRule, passwordRule } from '../accounts';
+import { sessionAnswer } from './accounts';
+import { linkCode, text, type RouteTable } from './common';
 
-export const identityRoutes = {} satisfies RouteTable;
+export const PLATFORMS = ['web', 'ios', 'android'] as const;
+
+const provider = z.string().max(64);
+const signInProvider = z.object({ id: provider, label: z.string(), platforms: z.array(z.enum(PLATFORMS)) });
+export type SignInProvider = z.output<typeof signInProvider>;
+
+export const identityRoutes = {
+  'GET /auth/methods': {
+    summary: 'The providers that this server signs in with, and whether it sends mail',
+    answer: z.object({ providers: z.array(signInProvider), sendsMail: z.boolean() }),
+  },
+  'POST /auth/social/nonce': {
+    summary: "Start a social sign-in: a single-use nonce, and where the provider's page is",
+    body: z.object({ provider }),
+    answer: z.object({ nonce: z.string(), clientId: z.string(), authorizationEndpoint: z.string() }),
+  },
+  'POST /auth/social/token': {
+    summary: "Trade the provider's code for its ID token, which can take the server's client secret",
+    body: z.object({
+      provider,
+      code: z.string().min(1).max(4096),
+      codeVerifier: z.string().min(43).max(128),
+      redirectUri: z.string().max(512),
+    }),
+    answer: z.object({ idToken: z.string() }),
+  },
+  'POST /auth/social': {
+    summary: "Sign in or up with a provider's ID token",
+    body: z.object({ provider, idToken: z.string().trim().max(16_384) }),
+    answer: sessionAnswer,
+  },
+  'POST /auth/reset-link': {
+    summary: 'Mail a link that resets the password. The answer is the same for an unknown address.',
+    body: z.object({ email: text(emailRule) }),
+  },
+  'POST /auth/new-password': {
+    summary: "Set a new password with a reset link's code, end every session and start a new one",
+    body: z.object({ code: linkCode, password: text(passwordRule) }),
+    answer: sessionAnswer,
+  },
+} satisfies RouteTable;

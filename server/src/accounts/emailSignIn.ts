@@ -53,7 +53,7 @@ async function signIn(
   });
 }
 
-function emailOf(request: FastifyRequest): string {
+export function emailOf(request: FastifyRequest): string {
   return (request.body as { email: string }).email;
 }
 
