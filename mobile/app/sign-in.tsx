@@ -1,13 +1,10 @@
 import type { SessionAnswer } from '@social-plans/core/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmailForm } from '@/components/account/EmailForm';
+import { NightPage } from '@/components/account/NightPage';
 import { Welcome } from '@/components/account/Welcome';
 import { Button } from '@/components/ui/Button';
-import { Page } from '@/components/ui/Page';
-import { Scroll } from '@/components/ui/Scroll';
 import { useClient } from '@/hooks/useClient';
 import { useOptionalMe } from '@/hooks/useMe';
 import { goBack, ownPage } from '@/utils/navigation';
@@ -31,15 +28,10 @@ export default function SignInPage(): ReactNode {
       />
     );
   return (
-    <Page ground="night">
-      <StatusBar style="light" />
-      <Scroll contentContainerStyle={styles.centred}>
-        <Welcome guestName={me?.displayName} />
-        <EmailForm startsOnCreate={create === '1'} onSession={enter} />
-        {me && <Button kind="dim" label="Stay a guest" onPress={goBack} />}
-      </Scroll>
-    </Page>
+    <NightPage>
+      <Welcome guestName={me?.displayName} />
+      <EmailForm startsOnCreate={create === '1'} onSession={enter} />
+      {me && <Button kind="dim" label="Stay a guest" onPress={goBack} />}
+    </NightPage>
   );
 }
-
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });

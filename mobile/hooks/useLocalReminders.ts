@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useMutedNotices } from '@/components/inbox/useMutedNotices';
 import { toast } from '@/components/ui/toast';
 import { devicePushToken, onNotificationOpened } from '@/services/deviceNotifications';
 import { pushGateway, type PushMessage } from '@/services/pushGateway';
@@ -22,11 +23,15 @@ export function useLocalReminders(): void {
   const userId = useAppSelector(({ session }) => session.userId);
   const bag = useRead(bagRead, {}).data?.events;
   const events = useRead(eventsRead, { when: 'upcoming' }).data?.events;
+  const muted = useMutedNotices().includes('bring');
 
   useEffect(() => {
-    if (!userId || !bag || !events) return;
-    void scheduleReminders(plannedReminders({ bag, events, userId, timeZone: viewerZone, now: Date.now() }));
-  }, [bag, events, userId]);
+    if (muted) void scheduleReminders([]);
+    else if (userId && bag && events)
+      void scheduleReminders(
+        plannedReminders({ bag, events, userId, timeZone: viewerZone, now: Date.now() }),
+      );
+  }, [bag, events, muted, userId]);
 
   useEffect(() => {
     void devicePushToken().then((token) => (token ? pushGateway.register(token) : undefined));

@@ -1,4 +1,4 @@
-import { emailRule, MIN_PASSWORD_LENGTH, passwordRule } from '@social-plans/core';
+import { emailRule, passwordRule } from '@social-plans/core';
 import type { SessionAnswer } from '@social-plans/core/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -12,6 +12,9 @@ import { space } from '@/constants/theme';
 import { useCall } from '@/hooks/useCall';
 import { useForm } from '@/hooks/useForm';
 import { isPassing, type Failure } from '@/services/http';
+import { ForgotPasswordSheet } from './ForgotPasswordSheet';
+import { PasswordField } from './PasswordField';
+import { ProviderButtons } from './ProviderButtons';
 
 interface Props {
   startsOnCreate: boolean;
@@ -20,7 +23,7 @@ interface Props {
 
 export function EmailForm({ startsOnCreate, onSession }: Props): ReactNode {
   const [create, setCreate] = useState(startsOnCreate);
-  const [revealed, setRevealed] = useState(false);
+  const [forgot, setForgot] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   const form = useForm({ email: emailRule, password: passwordRule });
   const { call, busy } = useCall();
@@ -59,26 +62,14 @@ export function EmailForm({ startsOnCreate, onSession }: Props): ReactNode {
         onSubmitEditing={() => passwordInput.current?.focus()}
         {...form.field('email')}
       />
-      <View>
-        <Field
-          onDark
-          ref={passwordInput}
-          label="Password"
-          hint={create ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
-          secureTextEntry={!revealed}
-          autoComplete={create ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-          {...form.field('password')}
-        />
-        <Tap style={styles.reveal} onPress={() => setRevealed(!revealed)}>
-          <Txt variant="chip" tone="mutedOnInk">
-            {revealed ? 'Hide what I type' : 'Show what I type'}
-          </Txt>
-        </Tap>
-      </View>
+      <PasswordField
+        ref={passwordInput}
+        label="Password"
+        isNew={create}
+        onForgot={create ? undefined : () => setForgot(true)}
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
       <ErrorText onDark>{failure?.message}</ErrorText>
       <Button
         kind="light"
@@ -86,6 +77,7 @@ export function EmailForm({ startsOnCreate, onSession }: Props): ReactNode {
         busy={busy}
         onPress={submit}
       />
+      <ProviderButtons onSession={onSession} />
       <Inline wraps style={styles.other}>
         <Txt tone="mutedOnInk">{create ? 'Have an account?' : 'New here?'}</Txt>
         <Tap style={styles.link} onPress={switchMode}>
@@ -94,13 +86,13 @@ export function EmailForm({ startsOnCreate, onSession }: Props): ReactNode {
           </Txt>
         </Tap>
       </Inline>
+      {forgot && <ForgotPasswordSheet email={form.values.email} onClose={() => setForgot(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: space.gap },
-  reveal: { alignSelf: 'flex-end', justifyContent: 'center' },
   other: { justifyContent: 'center' },
   link: { justifyContent: 'center' },
 });

@@ -1,23 +1,29 @@
 import { plural } from '@social-plans/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { standingOf } from '@/components/friends/friendRows';
+import { InviteLinkSheet } from '@/components/friends/InviteLinkSheet';
 import { useFriends } from '@/components/friends/useFriends';
-import { Card } from '@/components/ui/Card';
+import { useMutedNotices } from '@/components/inbox/useMutedNotices';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Tag } from '@/components/ui/Tag';
 import { useRead } from '@/hooks/useRead';
 import { friendsRead } from '@/store/features/friends';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { MenuCard } from './MenuCard';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileMenu(): ReactNode {
   const friends = useFriends().length;
   const friendships = useRead(friendsRead, {}).data?.friendships ?? [];
   const requests = friendships.filter((each) => standingOf(each) === 'incoming').length;
+  const muted = useMutedNotices().length;
+  const [sheet, setSheet] = useState<'link' | 'delete' | null>(null);
   return (
     <>
-      <Card style={styles.group}>
+      <MenuCard>
         <ListRow
           icon="people-outline"
           title="Friends"
@@ -32,17 +38,48 @@ export function ProfileMenu(): ReactNode {
         </ListRow>
         <ListRow
           last
+          icon="heart-circle-outline"
+          title="Circles"
+          caption="Share with a few close people in one tap"
+          onPress={() => router.push('/circles')}
+        />
+      </MenuCard>
+      <SectionLabel onPage>Settings</SectionLabel>
+      <MenuCard>
+        <ListRow
           icon="create-outline"
           title="Edit profile"
-          caption="Name, handle, visibility and home area"
+          caption="Photo, name, handle, visibility and home area"
           onPress={() => router.push('/profile/edit')}
         />
-      </Card>
-      <Card style={styles.group}>
+        <ListRow
+          icon="link-outline"
+          title="Invite link"
+          caption="See it, or reset it"
+          onPress={() => setSheet('link')}
+        />
+        <ListRow
+          last
+          icon="notifications-outline"
+          title="Notifications"
+          caption={muted > 0 ? `${muted} turned off` : 'All on'}
+          onPress={() => router.push('/profile/notifications')}
+        />
+      </MenuCard>
+      <MenuCard>
         <SignOutRow />
-      </Card>
+      </MenuCard>
+      <MenuCard>
+        <ListRow
+          last
+          icon="trash-outline"
+          tone="alert"
+          title="Delete account"
+          onPress={() => setSheet('delete')}
+        />
+      </MenuCard>
+      {sheet === 'link' && <InviteLinkSheet onClose={() => setSheet(null)} />}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(null)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ group: { gap: 0, paddingVertical: 4 } });

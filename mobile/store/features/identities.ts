@@ -1,1 +1,3 @@
-export {};
+import { defineRead } from '../definitions';
+
+export const signInMethodsRead = defineRead('GET /auth/methods', { topics: () => [] });

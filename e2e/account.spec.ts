@@ -1,0 +1,89 @@
+import { spawnServer } from '../server/src/testing/remote';
+import { CLIENT_ID, startMailServer, startProvider } from '../server/src/testing/signInServers';
+import { befriend, expect, hostEvent, picture, test as base } from './support/fixtures';
+
+const test = base.extend({
+  outside: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const [provider, mail] = await Promise.all([startProvider(), startMailServer()]);
+      await use({ provider, mail });
+      await Promise.all([provider.stop(), mail.stop()]);
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ outside }, use) => {
+      const server = await spawnServer(`${import.meta.dirname}/..`, {
+        SMTP_URL: outside.mail.url,
+        OIDC_TOWN_ISSUER: outside.provider.issuer.url,
+        OIDC_TOWN_CLIENT_ID: CLIENT_ID,
+      });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+const button = (page, name) => page.getByRole('button', { name });
+
+test('signing in with a provider leads through setup, and its refusal is shown', async ({
+  open,
+  outside,
+}) => {
+  const page = await open(null, '/profile');
+  await expect(button(page, 'Continue with Town')).toBeVisible();
+  await picture(page, 'sign-in');
+  outside.provider.service.once('beforeAuthorizeRedirect', ({ url }) =>
+    url.searchParams.set('error', 'server_error'),
+  );
+  await button(page, 'Continue with Town').click();
+  await expect(page.getByText('Town refused the sign-in (server_error)')).toBeVisible();
+
+  await button(page, 'Continue with Town').click();
+  await page.getByLabel('Your name').fill('Lena Town');
+  await page.getByRole('radio', { name: 'Private' }).click();
+  await picture(page, 'setup');
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await expect(page.getByText('@lena_town')).toBeVisible();
+});
+
+test('a mailed link sets a new password, and Settings mutes and deletes', async ({
+  member,
+  open,
+  outside,
+}) => {
+  const [maya, sam] = await Promise.all([member('Maya'), member('Sam')]);
+  await befriend(maya, sam);
+  const event = await hostEvent(maya, [sam]);
+
+  const page = await open(null, '/sign-in');
+  await page.getByLabel('E-mail').fill(maya.email);
+  await button(page, 'Forgot password?').click();
+  await picture(page, 'forgot');
+  await button(page, 'Send the link').click();
+  await expect(page.getByText('a link is on its way')).toBeVisible();
+  await expect.poll(() => outside.mail.mails.length).toBe(1);
+  await page.goto(outside.mail.mails[0].link);
+  await page.getByLabel('New password').fill('a brand new one');
+  await picture(page, 'new-password');
+  await button(page, 'Save password').click();
+
+  await button(page, 'Profile').click();
+  await expect(button(page, 'Delete account')).toBeVisible();
+  await picture(page, 'profile');
+  await button(page, 'Notifications').click();
+  await page.getByRole('switch', { name: 'Ideas' }).click();
+  await picture(page, 'notifications');
+  await button(page, 'Back').click();
+  await expect(page.getByText('1 turned off')).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await picture(page, 'delete');
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(maya.id);
+  expect((await sam.get(`/events/${event.id}`)).host.displayName).toBe('Deleted user');
+});

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { NoticeToggles } from '@/components/inbox/NoticeToggles';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Scroll } from '@/components/ui/Scroll';
+
+export default function NoticeSettingsPage(): ReactNode {
+  return (
+    <Page>
+      <PageHeader back title="Notifications" />
+      <Scroll>
+        <NoticeToggles />
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { DELETED_USER_NAME } from '@social-plans/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { Panel } from '@/components/ui/Panel';
+import { Sheet } from '@/components/ui/Sheet';
+import { toast } from '@/components/ui/toast';
+import { Txt } from '@/components/ui/Txt';
+import { useCall } from '@/hooks/useCall';
+import { useClient } from '@/hooks/useClient';
+import { useAppSelector } from '@/store/hooks';
+
+export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode {
+  const client = useClient();
+  const offline = useAppSelector(({ connection }) => connection.offline);
+  const { call, busy, failure } = useCall();
+
+  async function erase(): Promise<void> {
+    const { reads, outbox } = client.current();
+    if (!(await call('DELETE /me', {})).ok) return;
+    router.dismissTo('/');
+    await client.signOut();
+    // The closed socket can end the session before the answer arrives, and signing out then wipes nothing.
+    await Promise.all([reads.clearStored(), outbox?.clearStored()]);
+    toast('Your account is deleted');
+  }
+
+  return (
+    <Sheet
+      title="Delete your account?"
+      caption="This can't be undone."
+      onClose={onClose}
+      footer={
+        <>
+          <Button grow label="Keep it" onPress={onClose} />
+          <Button grow kind="danger" label="Delete for good" busy={busy} disabled={offline} onPress={erase} />
+        </>
+      }
+    >
+      <Panel>
+        <Txt variant="row">What goes</Txt>
+        <Txt tone="muted">
+          Your profile, friends, circles, ideas, votes, answers and busy times. What you were bringing is
+          needed again, and your open plans are cancelled.
+        </Txt>
+      </Panel>
+      <Panel>
+        <Txt variant="row">What stays</Txt>
+        <Txt tone="muted">
+          Your events, messages and expenses, as “{DELETED_USER_NAME}”. Another member takes over your
+          upcoming events and your groups.
+        </Txt>
+      </Panel>
+      <ErrorText>{offline ? 'Deleting your account needs a connection.' : failure?.message}</ErrorText>
+    </Sheet>
+  );
+}

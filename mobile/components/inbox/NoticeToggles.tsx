@@ -1,0 +1,46 @@
+import { NOTICE_AREAS, type NoticeArea } from '@social-plans/core/noticeAreas';
+import type { ReactNode } from 'react';
+import { MenuCard } from '@/components/account/MenuCard';
+import { Toggle } from '@/components/ui/Toggle';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { changeProfile } from '@/store/features/account';
+import { useMutedNotices } from './useMutedNotices';
+
+const WORDS: Record<NoticeArea, { label: string; caption: string }> = {
+  event: { label: 'Events', caption: 'Invitations, new times and cancellations' },
+  bring: { label: 'Bring lists', caption: 'Requests, drop-outs and the day-before reminder' },
+  plan: { label: 'Plans', caption: 'Votes that need you, and the chosen time' },
+  cost: { label: 'Costs', caption: 'Expenses and repayments that name you' },
+  todo: { label: 'To-dos', caption: 'Assigned to you, claimed or done' },
+  idea: { label: 'Ideas', caption: 'Likes on your ideas' },
+  friend: { label: 'Friends', caption: 'Requests, and who accepted yours' },
+  group: { label: 'Groups', caption: 'Requests to join, roles and communities' },
+};
+
+export function NoticeToggles(): ReactNode {
+  const { submit } = useClient();
+  const muted = useMutedNotices();
+
+  function turn(area: NoticeArea, on: boolean): void {
+    const others = muted.filter((each) => each !== area);
+    void submit(changeProfile, { mutedNotices: on ? others : [...others, area] });
+  }
+
+  return (
+    <>
+      <Txt tone="mutedOnPage">Choose what reaches your inbox, on all your devices.</Txt>
+      <MenuCard>
+        {NOTICE_AREAS.map((area) => (
+          <Toggle
+            key={area}
+            {...WORDS[area]}
+            last={area === NOTICE_AREAS.at(-1)}
+            value={!muted.includes(area)}
+            onChange={(on) => turn(area, on)}
+          />
+        ))}
+      </MenuCard>
+    </>
+  );
+}
