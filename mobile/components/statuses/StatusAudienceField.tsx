@@ -74,6 +74,7 @@ export function StatusAudienceField({ value, onChange }: Props): ReactNode {
           </ChipRow>
           {audienceType === 'selected' && (
             <FriendPicker
+              offersCircles={false}
               selectedIds={audienceIds}
               onChange={(ids) => onChange({ audienceType, audienceIds: ids })}
             />
