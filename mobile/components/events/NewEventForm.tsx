@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { FriendPicker } from '@/components/friends/FriendPicker';
 import { Txt } from '@/components/ui/Txt';
 import { useClient } from '@/hooks/useClient';
@@ -8,17 +8,19 @@ import { hostNewEvent, type EventFields } from '@/store/features/events';
 import { newId } from '@/utils/newId';
 import { viewerZone } from '@/utils/viewerZone';
 import { EventForm } from './EventForm';
+import { GroupChoice } from './GroupChoice';
 import { useChosenFriends } from './useChosenFriends';
 
 export function NewEventForm(): ReactNode {
   const { submit } = useClient();
   const { id: userId, displayName, photoUrl } = useMe();
   const chosen = useChosenFriends();
+  const [groupId, setGroupId] = useState(useLocalSearchParams<{ groupId?: string }>().groupId || null);
 
   function save(fields: EventFields): void {
     const id = newId();
     const host = { userId, displayName, photoUrl };
-    void submit(hostNewEvent, { ...fields, id, timeZone: viewerZone, host, invited: chosen.people });
+    void submit(hostNewEvent, { ...fields, id, groupId, timeZone: viewerZone, host, invited: chosen.people });
     router.replace(`/event/${id}`);
   }
 
@@ -32,6 +34,11 @@ export function NewEventForm(): ReactNode {
     >
       <Txt variant="chip">Invite</Txt>
       <FriendPicker selectedIds={chosen.ids} onChange={chosen.setIds} />
+      <GroupChoice
+        value={groupId}
+        onChange={setGroupId}
+        ifPublic="Anyone can join this group. Members see the place and the guests once they say going or maybe."
+      />
     </EventForm>
   );
 }

@@ -3,8 +3,12 @@ import { useState } from 'react';
 import { useFriends } from '@/components/friends/useFriends';
 
 /** The friends ticked in a `FriendPicker`, with the names that an unsent invitation shows. */
-export function useChosenFriends(): { ids: string[]; people: Person[]; setIds(ids: string[]): void } {
-  const [ids, setIds] = useState<string[]>([]);
+export function useChosenFriends(initialIds: string[] = []): {
+  ids: string[];
+  people: Person[];
+  setIds(ids: string[]): void;
+} {
+  const [ids, setIds] = useState(initialIds);
   const friends = useFriends();
   const people = friends
     .filter(({ userId }) => ids.includes(userId))

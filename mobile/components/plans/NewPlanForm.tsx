@@ -1,7 +1,8 @@
 import { spanText, type Span } from '@social-plans/core';
 import { hasEnded, slotsProblem } from '@social-plans/core/plans';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { GroupChoice } from '@/components/events/GroupChoice';
 import { Field } from '@/components/ui/Field';
 import { FormPage } from '@/components/ui/FormPage';
 import { useClient } from '@/hooks/useClient';
@@ -21,7 +22,13 @@ function timesProblem(slots: Span[]): string | null {
 export function NewPlanForm(): ReactNode {
   const { submit } = useClient();
   const { id: userId, displayName, photoUrl } = useMe();
-  const { form, picker, invitees, dirty } = usePlanFields();
+  const given =
+    useLocalSearchParams<Partial<Record<'ideaId' | 'title' | 'place' | 'groupId' | 'inviteeIds', string>>>();
+  const { form, picker, invitees, dirty } = usePlanFields(
+    { title: given.title, placeName: given.place },
+    given.inviteeIds?.split(','),
+  );
+  const [groupId, setGroupId] = useState(given.groupId || null);
   const [slots, setSlots] = useState<Span[]>([]);
   const [tried, setTried] = useState(false);
 
@@ -33,6 +40,8 @@ export function NewPlanForm(): ReactNode {
     void submit(proposePlan, {
       ...words,
       planId,
+      groupId,
+      ideaId: given.ideaId || null,
       timeZone: viewerZone,
       organizer: { userId, displayName, photoUrl },
       invitees,
@@ -53,6 +62,11 @@ export function NewPlanForm(): ReactNode {
     >
       <Field label="Title" placeholder="Board game night" {...form.field('title')} />
       <InviteeChoice label="Who's invited?" {...picker} />
+      <GroupChoice
+        value={groupId}
+        onChange={setGroupId}
+        ifPublic="Anyone can join this group, and then sees this plan and its place."
+      />
       <SlotDrafts slots={slots} onChange={setSlots} />
       <Field label="Place (optional)" {...form.field('placeName')} />
     </FormPage>

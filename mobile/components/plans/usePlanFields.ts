@@ -1,7 +1,6 @@
 import { placeRule, titleRule } from '@social-plans/core';
-import type { Person, Plan } from '@social-plans/core/contract';
-import { useState } from 'react';
-import { useFriends } from '@/components/friends/useFriends';
+import type { Person } from '@social-plans/core/contract';
+import { useChosenFriends } from '@/components/events/useChosenFriends';
 import { useForm, type Form } from '@/hooks/useForm';
 
 export interface PlanFields {
@@ -12,11 +11,16 @@ export interface PlanFields {
 }
 
 /** What making and editing a plan have in common: its words, and the friends to invite. */
-export function usePlanFields(plan?: Plan): PlanFields {
-  const form = useForm({ title: titleRule, placeName: placeRule }, plan);
-  const [selectedIds, onChange] = useState<string[]>([]);
-  const invitees = useFriends()
-    .filter(({ id }) => selectedIds.includes(id))
-    .map(({ userId, displayName, photoUrl }) => ({ userId, displayName, photoUrl }));
-  return { form, picker: { selectedIds, onChange }, invitees, dirty: form.dirty || invitees.length > 0 };
+export function usePlanFields(
+  words: { title?: string; placeName?: string | null },
+  inviteeIds?: string[],
+): PlanFields {
+  const form = useForm({ title: titleRule, placeName: placeRule }, words);
+  const { ids, setIds, people } = useChosenFriends(inviteeIds);
+  return {
+    form,
+    picker: { selectedIds: ids, onChange: setIds },
+    invitees: people,
+    dirty: form.dirty || people.length > 0,
+  };
 }

@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnreadMessages } from '@/components/chat/useUnreadMessages';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { palette, radius, shadow, space } from '@/constants/theme';
@@ -13,6 +15,7 @@ const FLOAT = 30;
 
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const [creating, setCreating] = useState(false);
+  const unread = useUnreadMessages();
   const active = state.routes[state.index]?.name;
   const tabs = Object.entries(TABS).filter(([name]) => state.routeNames.includes(name));
   return (
@@ -24,7 +27,7 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps):
             <Tap
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={name === 'groups' && unread > 0 ? `${label}, ${unread} unread` : label}
               aria-selected={name === active}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, name === active && styles.active]}
@@ -34,6 +37,7 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps):
                 size={24}
                 tone={name === active ? 'card' : 'ink'}
               />
+              {name === 'groups' && <Badge count={unread} />}
             </Tap>
           ))}
         </View>

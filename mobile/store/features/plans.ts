@@ -4,6 +4,7 @@ import { bySoonest, isSameSpan, type VoteValue } from '@social-plans/core/plans'
 import { viewerZone } from '@/utils/viewerZone';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
 import { seedEvent } from './events';
+import { ideaBecomesPlan } from './ideas';
 
 export const plansRead = defineRead('GET /plans', { topics: () => ['plan'], pagedBy: 'plans' });
 export const planRead = defineRead('GET /plans/:id', { topics: ({ id }) => [`plan:${id}`] });
@@ -19,6 +20,8 @@ export interface PlanRef {
 interface NewPlan extends PlanRef {
   placeName: string;
   timeZone: string;
+  groupId?: string | null;
+  ideaId?: string | null;
   organizer: Person;
   invitees: Person[];
   slots: ProposedSlot[];
@@ -63,13 +66,13 @@ function unsentPlan({ planId, organizer, invitees, slots, placeName, ...facts }:
   const people = [organizer, ...invitees];
   const tally = { yes: 0, maybe: 0, no: 0, unanswered: people.length };
   return {
+    groupId: null,
+    ideaId: null,
     ...facts,
     id: planId,
     organizerId: organizer.userId,
     people,
     placeName: placeName || null,
-    groupId: null,
-    ideaId: null,
     state: 'voting',
     finalSlotId: null,
     eventId: null,
@@ -82,20 +85,21 @@ function unsentPlan({ planId, organizer, invitees, slots, placeName, ...facts }:
 
 export const proposePlan = defineWrite('POST /plans', {
   name: 'proposePlan',
-  request: ({ planId, title, placeName, timeZone, invitees, slots }: NewPlan) => ({
-    body: { id: planId, title, placeName, timeZone, slots, inviteeIds: invitees.map(({ userId }) => userId) },
+  request: ({ planId, organizer: _organizer, invitees, ...fields }: NewPlan) => ({
+    body: { ...fields, id: planId, inviteeIds: invitees.map(({ userId }) => userId) },
   }),
   describe: ({ title }) => `Your plan ${title}`,
   typed: ({ title, placeName }) => `${title}\n${placeName}`.trim(),
   apply(input, { answer = unsentPlan(input) }) {
     return [
       seed(planRead, { id: answer.id }, answer),
+      ...(answer.ideaId ? ideaBecomesPlan(answer.ideaId) : []),
       patch(plansRead, {}, ({ plans }) => {
         if (!plans.some(({ id }) => id === answer.id)) plans.unshift(answer);
       }),
     ];
   },
-  stale,
+  stale: (input) => [...stale(input), ...(input.ideaId ? ['feed'] : [])],
   creates: ({ planId, slots }) => [planId, ...slots.map(({ id }) => id)],
 });
 

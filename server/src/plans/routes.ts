@@ -6,6 +6,7 @@ import { groupAsMember, memberIdsOf } from '../groups/access';
 import type { ReadContext, WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { pageOf } from '../http/paging';
+import { convertIdea } from '../ideas/convert';
 import {
   planById,
   planAsOrganizer,
@@ -81,6 +82,7 @@ export const planHandlers: Handler[] = [
       const earlier = await planById(ctx, id);
       if (earlier?.organizerId === me.id) return describePlan(ctx, earlier);
       const invited = await onlyFriends(ctx, inviteeIds);
+      if (fields.ideaId) await convertIdea(ctx, fields.ideaId);
       const plan = await ctx.db
         .insertInto('plans')
         .values({ ...fields, id, organizerId: me.id, createdAt: ctx.now })
