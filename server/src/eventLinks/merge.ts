@@ -1,17 +1,19 @@
 import type { Diet } from '@social-plans/core';
+import { retireGuest } from '../accounts/erasure';
 import { moveBringRecords } from '../bring/merge';
+import { moveCostRecords } from '../costs/merge';
 import { loadEvent, type EventRow } from '../events/access';
 import { eventTopics, hintEventChanged } from '../events/guests';
 import { dropGuest, recordRsvp } from '../events/rsvp';
 import type { Viewer, Writer } from '../http/context';
-import { endSessions } from '../http/sessions';
 import { userOfSession } from './callers';
-import { placeOf, type Place } from './places';
+import { isKeptOut, placeOf, type Place } from './places';
 import { endPersonalAccess } from './removal';
 
 /** Each hands what a guest has at one event to an account. A feature that stores user ids under events adds its own. */
 const RECORD_MOVERS: ((ctx: Writer, eventId: string, fromId: string, toId: string) => Promise<void>)[] = [
   moveBringRecords,
+  moveCostRecords,
   moveNotices,
 ];
 
@@ -37,6 +39,17 @@ async function reconcileAnswers(ctx: Writer, event: EventRow, guest: Place, acco
   });
 }
 
+async function joinPlaces(ctx: Writer, event: EventRow, guest: Place, account: Place): Promise<void> {
+  if (isKeptOut(account)) return dropGuest(ctx, event, guest.userId);
+  if (!account.removed) return reconcileAnswers(ctx, event, guest, account);
+  // The account had only stepped out of its group's event, so the guest's place stands.
+  await ctx.db
+    .updateTable('eventGuests')
+    .set({ ...guest, userId: account.userId })
+    .where((eb) => eb.and({ eventId: event.id, userId: account.userId }))
+    .execute();
+}
+
 async function movePlace(ctx: Writer, eventId: string, guestId: string, accountId: string): Promise<void> {
   const event = (await loadEvent(ctx, eventId))!;
   const guest = (await placeOf(ctx, eventId, guestId))!;
@@ -48,8 +61,7 @@ async function movePlace(ctx: Writer, eventId: string, guestId: string, accountI
       .insertInto('eventGuests')
       .values({ ...guest, userId: accountId })
       .execute();
-  else if (!guest.removed)
-    await (account.removed ? dropGuest(ctx, event, guestId) : reconcileAnswers(ctx, event, guest, account));
+  else if (!guest.removed) await joinPlaces(ctx, event, guest, account);
 
   for (const move of RECORD_MOVERS) await move(ctx, eventId, guestId, accountId);
   await ctx.db
@@ -76,7 +88,7 @@ export async function moveGuestToAccount(
     .execute();
   const moving = places.filter(({ eventId }) => (onlyEventId ?? eventId) === eventId);
   for (const { eventId } of moving) await movePlace(ctx, eventId, guestId, accountId);
-  if (moving.length === places.length) await endSessions(ctx, guestId);
+  if (moving.length === places.length) await retireGuest(ctx, guestId, accountId);
 }
 
 /**
