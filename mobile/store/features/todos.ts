@@ -1,6 +1,7 @@
 import type { Person, Todo, TodoList } from '@social-plans/core/contract';
 import { reassigned, released, todoRank, unfinishedState } from '@social-plans/core/todos';
 import { defineRead, defineWrite, patch, type Patch } from '../definitions';
+import { putOnCalendar, takeOffCalendar } from './calendar';
 
 // A new friend's open to-dos appear without any of them having changed.
 export const todosRead = defineRead('GET /todos', { topics: () => ['todos', 'friends'], pagedBy: 'todos' });
@@ -32,6 +33,13 @@ function change({ id }: TodoRef, changesFor: (todo: Todo) => Partial<Todo> | und
   ];
 }
 
+function onCalendar({ id, title }: TodoRef, dueAt: string | null | undefined): Patch[] {
+  if (dueAt === undefined) return [];
+  return [
+    dueAt ? putOnCalendar({ id, kind: 'todo', title, startsAt: dueAt, endsAt: dueAt }) : takeOffCalendar(id),
+  ];
+}
+
 export const addTodo = defineWrite('POST /todos', {
   name: 'addTodo',
   request: (todo: TodoFields & Pick<Todo, 'id' | 'creator' | 'createdAt'>) => {
@@ -41,6 +49,7 @@ export const addTodo = defineWrite('POST /todos', {
   describe: ({ title }) => `Your to-do ${title}`,
   typed: ({ title }) => title,
   apply: (todo, { meId, answer }) => [
+    ...onCalendar(todo, todo.dueAt),
     patch(todosRead, {}, ({ todos }) => {
       if (todos.some(({ id }) => id === todo.id)) return;
       const assigneeId = todo.assignee?.userId ?? null;
@@ -61,14 +70,16 @@ export const editTodo = defineWrite('PATCH /todos/:id', {
   },
   describe: ({ title }) => `Your changes to ${title}`,
   typed: ({ changes }) => changes.title ?? '',
-  apply: (input, { answer }) =>
-    change(input, (todo) => {
+  apply: (input, { answer }) => [
+    ...onCalendar({ ...input, ...input.changes }, input.changes.dueAt),
+    ...change(input, (todo) => {
       if (answer) return answer;
       const edited = { ...todo, ...input.changes };
       const standing = reassigned(todo, { ...edited, assigneeId: edited.assignee?.userId ?? null });
       const assignee = [edited.assignee, todo.assignee].find((each) => each?.userId === standing.assigneeId);
       return { ...edited, ...standing, assignee: assignee ?? null };
     }),
+  ],
   stale,
 });
 
@@ -77,6 +88,7 @@ export const dropTodo = defineWrite('DELETE /todos/:id', {
   request: byId<TodoRef>,
   describe: ({ title }) => `Deleting ${title}`,
   apply: ({ id }) => [
+    takeOffCalendar(id),
     patch(todosRead, {}, (draft) => void (draft.todos = draft.todos.filter((todo) => todo.id !== id))),
   ],
   stale,
@@ -107,15 +119,21 @@ export const completeTodo = defineWrite('POST /todos/:id/complete', {
   name: 'completeTodo',
   request: byId<TodoRef & { doneAt: string }>,
   describe: ({ title }) => `Completing ${title}`,
-  apply: (input, { answer }) => change(input, () => answer ?? { state: 'done', doneAt: input.doneAt }),
+  apply: (input, { answer }) => [
+    takeOffCalendar(input.id),
+    ...change(input, () => answer ?? { state: 'done', doneAt: input.doneAt }),
+  ],
   stale,
 });
 
 export const reopenTodo = defineWrite('POST /todos/:id/reopen', {
   name: 'reopenTodo',
-  request: byId<TodoRef>,
+  request: byId<TodoRef & Pick<Todo, 'dueAt'>>,
   describe: ({ title }) => `Reopening ${title}`,
-  apply: (ref) => change(ref, (todo) => ({ state: unfinishedState(todo), doneAt: null })),
+  apply: (ref) => [
+    ...onCalendar(ref, ref.dueAt),
+    ...change(ref, (todo) => ({ state: unfinishedState(todo), doneAt: null })),
+  ],
   stale,
 });
 
