@@ -11,7 +11,8 @@ test('acceptance check 8: of two who claim at once, one sees "Already claimed"',
   await maya.post('/todos', { title: 'Buy charcoal', mode: 'open' });
   const pages = [await open(sam, '/todos?view=open'), await open(jo, '/todos?view=open')];
 
-  const { promise: bothTapped, resolve: letThrough } = Promise.withResolvers();
+  let letThrough;
+  const bothTapped = new Promise((resolve) => (letThrough = resolve));
   for (const page of pages) {
     await page.context().route('**/claim', (route) => bothTapped.then(() => route.continue()));
     await button(page, 'Claim Buy charcoal').click();

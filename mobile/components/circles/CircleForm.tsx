@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { FormPage } from '@/components/ui/FormPage';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
 import { useClient } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
 import { changeCircle, dropCircle, formCircle } from '@/store/features/circles';
@@ -25,7 +25,7 @@ export function CircleForm({ circle }: { circle?: Circle }): ReactNode {
   function save(): boolean {
     const words = form.check();
     if (!words || tooMany > 0) return false;
-    if (circle) void submit(changeCircle, { id: circle.id, ...words, memberIds });
+    if (circle) void submit(changeCircle, { id: circle.id, ...words, ...(pickedIds && { memberIds }) });
     else void submit(formCircle, { id: newId(), ...words, memberIds });
     goBack();
     return true;
@@ -45,7 +45,7 @@ export function CircleForm({ circle }: { circle?: Circle }): ReactNode {
         hint="Only you see your circles."
         {...form.field('name')}
       />
-      <SectionLabel>{`Members · ${memberIds.length} of ${MAX_CIRCLE_MEMBERS}`}</SectionLabel>
+      <Txt variant="chip">{`Members · ${memberIds.length} of ${MAX_CIRCLE_MEMBERS}`}</Txt>
       <FriendPicker offersCircles={false} selectedIds={memberIds} onChange={setPickedIds} />
       {circle && <Button kind="danger" label="Delete circle" onPress={() => setDeleting(true)} />}
       {circle && deleting && (

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Inline } from '@/components/ui/Inline';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
 import { DayPicker } from '@/components/when/DayPicker';
+import { space } from '@/constants/theme';
 import { viewerZone } from '@/utils/viewerZone';
 import type { TodoDraft } from './useTodoDraft';
 
 export function DueChoice({ draft: { day, form, choose } }: { draft: TodoDraft }): ReactNode {
   return (
-    <>
-      <SectionLabel>Due (optional)</SectionLabel>
+    <View style={styles.choice}>
+      <Txt variant="chip">Due (optional)</Txt>
       <DayPicker
         label="Due"
         value={day}
@@ -32,6 +34,8 @@ export function DueChoice({ draft: { day, form, choose } }: { draft: TodoDraft }
           </Inline>
         </>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ choice: { gap: space.tight } });

@@ -1,8 +1,10 @@
 import type { TodoList } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
 import { NewListSheet } from './NewListSheet';
 import { useListOwners } from './useListOwners';
 
@@ -26,8 +28,8 @@ export function ListChoice({ lists, listId, withinGroupId, onChange }: Props): R
   }
 
   return (
-    <>
-      <SectionLabel>List</SectionLabel>
+    <View style={styles.choice}>
+      <Txt variant="chip">List</Txt>
       <ChipRow label="List">
         {!withinGroupId && <Chip label="No list" selected={!listId} onPress={() => onChange(null)} />}
         {lists.filter(isOffered).map((list) => (
@@ -41,6 +43,8 @@ export function ListChoice({ lists, listId, withinGroupId, onChange }: Props): R
         {owners.length > 0 && <Chip icon="add" label="New list" onPress={() => setMaking(true)} />}
       </ChipRow>
       {making && <NewListSheet owners={owners} onMade={onChange} onClose={() => setMaking(false)} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ choice: { gap: space.tight } });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Txt } from '@/components/ui/Txt';
-import { MIN_TARGET } from '@/constants/theme';
+import { MIN_TARGET, space } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 import { useMyGroup } from './useMyGroups';
 
@@ -52,6 +52,11 @@ export function ListHeading({ title, list, namesGroup, onEdit }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TARGET,
+    marginBottom: space.tight / 2,
+  },
   words: { flex: 1 },
 });

@@ -1,9 +1,7 @@
 import type { TodoList } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { FormPage } from '@/components/ui/FormPage';
-import { space } from '@/constants/theme';
 import type { TodoFields } from '@/store/features/todos';
 import { DueChoice } from './DueChoice';
 import { ListChoice } from './ListChoice';
@@ -31,18 +29,14 @@ export function TodoForm({ start, lists, withinGroupId, onSave, ...page }: Props
   return (
     <FormPage {...page} dirty={draft.dirty} error={draft.problem} onSubmit={save}>
       <Field label="Title" placeholder="Book the campsite" {...draft.form.field('title')} />
-      <View style={styles.choices}>
-        <ListChoice
-          lists={lists}
-          listId={draft.listId}
-          withinGroupId={withinGroupId}
-          onChange={(listId) => draft.choose({ listId })}
-        />
-        <WhoChoice draft={draft} />
-        <DueChoice draft={draft} />
-      </View>
+      <ListChoice
+        lists={lists}
+        listId={draft.listId}
+        withinGroupId={withinGroupId}
+        onChange={(listId) => draft.choose({ listId })}
+      />
+      <WhoChoice draft={draft} />
+      <DueChoice draft={draft} />
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({ choices: { gap: space.tight } });

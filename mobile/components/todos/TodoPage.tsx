@@ -55,7 +55,7 @@ export function TodoPage({ todo, lists }: { todo: Todo; lists: TodoList[] }): Re
             <IconDisc
               icon="create-outline"
               label="Edit to-do"
-              onPress={() => router.push(`/todo/${id}/edit`)}
+              onPress={() => router.push(`/todo/${id}?edit=1`)}
             />
           </>
         )}

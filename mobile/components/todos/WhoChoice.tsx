@@ -1,12 +1,13 @@
 import { TODO_MODES, type TodoMode } from '@social-plans/core/todos';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PeopleChips } from '@/components/friends/PeopleChips';
 import { useFriends } from '@/components/friends/useFriends';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Spinner } from '@/components/ui/Spinner';
 import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
 import { useRead } from '@/hooks/useRead';
 import { friendsRead } from '@/store/features/friends';
 import { groupRead } from '@/store/features/groups';
@@ -47,8 +48,8 @@ export function WhoChoice({ draft: { mode, groupId, assignee, choose } }: { draf
   }
 
   return (
-    <>
-      <SectionLabel>Who does it?</SectionLabel>
+    <View style={styles.choice}>
+      <Txt variant="chip">Who does it?</Txt>
       <ChipRow role="radiogroup" label="Who does it?">
         {TODO_MODES.filter((each) => !groupId || each !== 'personal').map((each) => (
           <Chip
@@ -60,6 +61,8 @@ export function WhoChoice({ draft: { mode, groupId, assignee, choose } }: { draf
         ))}
       </ChipRow>
       {detail()}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ choice: { gap: space.tight } });

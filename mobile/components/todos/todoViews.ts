@@ -14,7 +14,7 @@ export const TODO_VIEWS = {
   personal: {
     label: 'Personal',
     unlisted: 'Just for you',
-    empty: 'Nothing to do. What you add here, only you see.',
+    empty: 'Nothing to do. Personal to-dos are for your eyes only.',
     mode: 'personal',
     showsList: ({ ownerType }) => ownerType === 'user',
     showsTodo: ({ mode, creatorId }, meId) => mode === 'personal' && creatorId === meId,

@@ -3,7 +3,7 @@ import { defineRead, defineWrite, patch, type Patch } from '../definitions';
 
 export const circlesRead = defineRead('GET /circles', { topics: () => ['circles'] });
 
-type CircleInput = Pick<Circle, 'id' | 'name' | 'memberIds'>;
+type CircleLabel = Pick<Circle, 'id' | 'name'>;
 
 const AFFECTED = ['circles', 'feed', 'busy'];
 
@@ -15,7 +15,7 @@ export function outOfMyCircles(userId: string): Patch {
 
 export const formCircle = defineWrite('POST /circles', {
   name: 'formCircle',
-  request: (body: CircleInput) => ({ body }),
+  request: (body: CircleLabel & { memberIds: string[] }) => ({ body }),
   describe: ({ name }) => `Your circle ${name}`,
   apply: (circle, { meId }) => [
     patch(circlesRead, {}, ({ circles }) => {
@@ -28,7 +28,7 @@ export const formCircle = defineWrite('POST /circles', {
 
 export const changeCircle = defineWrite('PATCH /circles/:id', {
   name: 'changeCircle',
-  request: ({ id, ...body }: CircleInput) => ({ params: { id }, body }),
+  request: ({ id, ...body }: CircleLabel & { memberIds?: string[] }) => ({ params: { id }, body }),
   describe: ({ name }) => `Your changes to ${name}`,
   apply: (changed) => [
     patch(circlesRead, {}, ({ circles }) => {
@@ -41,7 +41,7 @@ export const changeCircle = defineWrite('PATCH /circles/:id', {
 
 export const dropCircle = defineWrite('DELETE /circles/:id', {
   name: 'dropCircle',
-  request: ({ id }: Pick<Circle, 'id' | 'name'>) => ({ params: { id } }),
+  request: ({ id }: CircleLabel) => ({ params: { id } }),
   describe: ({ name }) => `Deleting ${name}`,
   apply: (dropped) => [
     patch(circlesRead, {}, (draft) => {

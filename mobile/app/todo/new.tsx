@@ -1,1 +1,0 @@
-export { NewTodoForm as default } from '@/components/todos/NewTodoForm';
