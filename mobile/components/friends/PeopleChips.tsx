@@ -14,6 +14,7 @@ const MOST_CHIPS = 12;
 const WORDING = {
   friends: { row: 'Friends', search: 'Search your friends', none: 'No friend matches that.' },
   members: { row: 'Members', search: 'Search the members', none: 'No member matches that.' },
+  guests: { row: 'Guests', search: 'Search the guests', none: 'No guest matches that.' },
 };
 
 type Candidate = Person & { handle?: string | null };

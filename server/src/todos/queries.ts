@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Row, Tables } from '../db/tables';
 import type { Db } from '../db/types';
+import { friendsQuery } from '../friends/queries';
 
 export type TodoRow = Row<'todos'>;
 type TodoQuery<Selected> = SelectQueryBuilder<Tables, 'todos', Selected>;
@@ -29,15 +30,10 @@ export function groupIdsOf(
 export function visibleTodoIds(db: Db, userId: string): TodoQuery<{ id: string }> {
   const ids = db.selectFrom('todos').select('todos.id');
   const ungrouped = ids.where('groupId', 'is', null);
-  const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
-  const friendIds = accepted
-    .select('addresseeId as id')
-    .where('requesterId', '=', userId)
-    .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
   return ungrouped
     .where('creatorId', '=', userId)
     .unionAll(ungrouped.where('assigneeId', '=', userId))
-    .unionAll(ungrouped.where('creatorId', 'in', friendIds).where('mode', '=', 'open'))
+    .unionAll(ungrouped.where('creatorId', 'in', friendsQuery(db, userId)).where('mode', '=', 'open'))
     .unionAll(ids.where('groupId', 'in', groupIdsOf(db, userId)));
 }
 
