@@ -15,14 +15,22 @@ const LOCATION_PROBLEMS = {
   unavailable: "Couldn't find where you are. Pick a city instead.",
 };
 
+const HOME_WORDS = {
+  title: 'Home area',
+  empty: 'Add one if you like. Only you see it.',
+  promise: 'It is kept to about a kilometre, and only you see it.',
+};
+
 interface Props {
+  /** For an area that is not my home. */
+  words?: typeof HOME_WORDS;
   value: Point | null;
   /** Its cities are offered first. */
   countryCode: string | null;
   onChange(home: Point | null): void;
 }
 
-export function HomeAreaField({ value, countryCode, onChange }: Props): ReactNode {
+export function HomeAreaField({ words = HOME_WORDS, value, countryCode, onChange }: Props): ReactNode {
   const cities = useRead(placesRead, {}).data?.cities ?? [];
   const [open, setOpen] = useState(false);
   const [locating, setLocating] = useState(false);
@@ -57,20 +65,21 @@ export function HomeAreaField({ value, countryCode, onChange }: Props): ReactNod
     <>
       <ListRow
         icon="location-outline"
-        title="Home area"
-        caption={value ? areaName(value, cities) : 'Add one if you like. Only you see it.'}
+        title={words.title}
+        caption={value ? areaName(value, cities) : words.empty}
         onPress={() => setOpen(true)}
       >
         {value && (
-          <IconDisc icon="close" ground="none" label="Remove home area" onPress={() => onChange(null)} />
+          <IconDisc
+            icon="close"
+            ground="none"
+            label={`Remove ${words.title.toLowerCase()}`}
+            onPress={() => onChange(null)}
+          />
         )}
       </ListRow>
       {open && (
-        <Sheet
-          title="Home area"
-          caption="It is kept to about a kilometre, and only you see it."
-          onClose={() => setOpen(false)}
-        >
+        <Sheet title={words.title} caption={words.promise} onClose={() => setOpen(false)}>
           <Button
             kind="secondary"
             icon="navigate-outline"

@@ -19,16 +19,25 @@ export const VISIBILITIES = {
 } as const;
 
 interface Props {
+  /** With `meanings`, for something other than my profile. */
+  title?: string;
+  meanings?: Record<Visibility, string>;
   value: Visibility | null;
   error?: string;
   onChange(visibility: Visibility): void;
 }
 
-export function VisibilityField({ value, error, onChange }: Props): ReactNode {
+export function VisibilityField({
+  title = 'Who can find you',
+  meanings,
+  value,
+  error,
+  onChange,
+}: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Who can find you" style={styles.field}>
+    <View role="radiogroup" aria-label={title} style={styles.field}>
       <Txt variant="chip" aria-hidden>
-        Who can find you
+        {title}
       </Txt>
       {(['public', 'private'] as const).map((visibility) => {
         const { icon, label, meaning } = VISIBILITIES[visibility];
@@ -47,7 +56,7 @@ export function VisibilityField({ value, error, onChange }: Props): ReactNode {
                 {label}
               </Txt>
               <Txt variant="meta" tone={chosen ? 'mutedOnInk' : 'muted'}>
-                {meaning}
+                {meanings?.[visibility] ?? meaning}
               </Txt>
             </View>
             <Icon

@@ -8,7 +8,7 @@ export const groupRead = defineRead('GET /groups/:id', { topics: ({ id }) => [`g
 // Keyed by where I am, or by a link's code, so these stay off the disk.
 export const nearbyGroupsRead = defineRead('GET /groups', { topics: () => ['groups'], fleeting: true });
 export const groupLinkRead = defineRead('GET /groups/:id/link', {
-  topics: ({ id }) => [`link:${id}`],
+  topics: ({ id }) => [`link:${id}`, `group:${id}`],
   fleeting: true,
 });
 export const groupInvitationRead = defineRead('GET /auth/group-links/:code', {

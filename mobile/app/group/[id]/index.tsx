@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { GroupView } from '@/components/groups/GroupView';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useRead } from '@/hooks/useRead';
+import { groupRead } from '@/store/features/groups';
+
+export default function GroupPage(): ReactNode {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const read = useRead(groupRead, { id });
+  return (
+    <Page>
+      <Loaded read={read}>{(group) => <GroupView key={id} group={group} tab={tab} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewGroupForm as default } from '@/components/groups/NewGroupForm';

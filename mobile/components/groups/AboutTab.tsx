@@ -1,0 +1,71 @@
+import { plural } from '@social-plans/core';
+import type { Group } from '@social-plans/core/contract';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useUnreadMessages } from '@/components/chat/useUnreadMessages';
+import { Button } from '@/components/ui/Button';
+import { FaceStack } from '@/components/ui/FaceStack';
+import { Footer } from '@/components/ui/Footer';
+import { ListRow } from '@/components/ui/ListRow';
+import { Scroll } from '@/components/ui/Scroll';
+import { Txt } from '@/components/ui/Txt';
+import { GroupFacts } from './GroupFacts';
+import { InviteToGroup } from './InviteToGroup';
+import { JoinGroupButton } from './JoinGroupButton';
+import { LeaveGroupSheet } from './LeaveGroupSheet';
+
+export function AboutTab({ group }: { group: Group }): ReactNode {
+  const { id, about, myRole, requests } = group;
+  const unread = useUnreadMessages(id);
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <>
+      <Scroll>
+        <GroupFacts group={group} />
+        {about ? <Txt selectable>{about}</Txt> : null}
+        {myRole ? (
+          <View>
+            <ListRow
+              icon="people-outline"
+              title={plural(group.memberCount, 'member')}
+              caption={requests.length > 0 ? `${plural(requests.length, 'request')} waiting` : null}
+              onPress={() => router.setParams({ tab: 'members' })}
+            >
+              <FaceStack people={group.members} />
+            </ListRow>
+            <InviteToGroup group={group} />
+            {myRole === 'admin' && (
+              <ListRow
+                icon="settings-outline"
+                title="Group settings"
+                onPress={() => router.push(`/group/${id}/settings`)}
+              />
+            )}
+            <ListRow
+              last
+              icon="exit-outline"
+              tone="alert"
+              title="Leave group"
+              onPress={() => setLeaving(true)}
+            />
+          </View>
+        ) : (
+          <Txt tone="muted">Members see who is in the group, and its chat, events, ideas and lists.</Txt>
+        )}
+      </Scroll>
+      <Footer>
+        {myRole ? (
+          <Button
+            icon="chatbubbles-outline"
+            label={unread > 0 ? `Open chat · ${unread} new` : 'Open chat'}
+            onPress={() => router.push(`/group/${id}/chat`)}
+          />
+        ) : (
+          <JoinGroupButton group={group} />
+        )}
+      </Footer>
+      {leaving && <LeaveGroupSheet group={group} onClose={() => setLeaving(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { plural, type Point } from '@social-plans/core';
+import { DEFAULT_RADIUS_KM, MAX_NEARBY_GROUPS } from '@social-plans/core/groups';
+import { distanceText } from '@social-plans/core/mapFrame';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PinMap } from '@/components/map/PinMap';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { Tag } from '@/components/ui/Tag';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { useRead } from '@/hooks/useRead';
+import { myGroupsRead, nearbyGroupsRead } from '@/store/features/groups';
+
+const WIDE_RADIUS_KM = 500;
+/** More would cover each other on a phone's map. */
+const PINS_SHOWN = 20;
+
+interface Props {
+  origin: Point;
+  category: string | null;
+  /** Otherwise the origin is the home area, and `note` says why. */
+  isAtDevice: boolean;
+  note: string;
+}
+
+function open(id: string): void {
+  router.push(`/group/${id}`);
+}
+
+export function NearbyList({ origin, category, isAtDevice, note }: Props): ReactNode {
+  const [radiusKm, setRadiusKm] = useState<number>(DEFAULT_RADIUS_KM);
+  const read = useRead(nearbyGroupsRead, {
+    lat: String(origin.lat),
+    lng: String(origin.lng),
+    radiusKm: String(radiusKm),
+    ...(category && { category }),
+  });
+  const mine = new Set(useRead(myGroupsRead, {}).data?.groups.map(({ id }) => id));
+  const around = `within ${radiusKm} km of ${isAtDevice ? 'you' : 'your home area'}`;
+
+  return (
+    <Loaded read={read}>
+      {({ groups }) => (
+        <List
+          underTabBar
+          data={groups}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {isAtDevice && groups.length > 0 && (
+                <PinMap
+                  origin={origin}
+                  pins={groups
+                    .slice(0, PINS_SHOWN)
+                    .map(({ id, lat, lng, name }) => ({ id, lat, lng, label: name }))}
+                  onPick={open}
+                />
+              )}
+              <Txt role="status" variant="meta" tone="muted">
+                {`${note} ${groups.length === MAX_NEARBY_GROUPS ? 'The nearest ' : ''}${plural(groups.length, 'public group')} ${around}.`.trim()}
+              </Txt>
+            </View>
+          }
+          renderItem={({ item }) => (
+            <ListRow
+              leading={<Avatar person={{ displayName: item.name }} size={44} />}
+              title={item.name}
+              caption={[
+                item.category,
+                plural(item.memberCount, 'member'),
+                distanceText(item.distanceKm),
+              ].join(' · ')}
+              onPress={() => open(item.id)}
+            >
+              {mine.has(item.id) && <Tag accent label="Joined" />}
+            </ListRow>
+          )}
+          ListEmptyComponent={
+            <EmptyState icon="compass-outline" text="Nothing here yet. You could start the first.">
+              <Button small label="Start a group" onPress={() => router.push('/group/new')} />
+            </EmptyState>
+          }
+          ListFooterComponent={
+            radiusKm < WIDE_RADIUS_KM && groups.length < MAX_NEARBY_GROUPS ? (
+              <Button
+                small
+                kind="plain"
+                label="Look further away"
+                onPress={() => setRadiusKm(WIDE_RADIUS_KM)}
+              />
+            ) : null
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.gap, paddingTop: space.gap } });

@@ -1,0 +1,28 @@
+import { fold } from '@social-plans/core';
+import type { GroupRole } from '@social-plans/core/groups';
+import type { IconName } from '@/components/ui/Icon';
+
+export const ROLE_WORDS: Record<GroupRole, { label: string; meaning: string }> = {
+  admin: { label: 'Admin', meaning: 'Changes settings and roles, answers requests and removes anyone.' },
+  moderator: { label: 'Moderator', meaning: 'Removes messages and ordinary members.' },
+  member: { label: 'Member', meaning: 'Chats, and posts ideas, plans and events.' },
+};
+
+/** What the app offers. The API takes any category. */
+export const OFFERED_CATEGORIES: { name: string; icon: IconName }[] = [
+  { name: 'Social', icon: 'people-outline' },
+  { name: 'Sports', icon: 'basketball-outline' },
+  { name: 'Outdoors', icon: 'trail-sign-outline' },
+  { name: 'Games', icon: 'dice-outline' },
+  { name: 'Food', icon: 'restaurant-outline' },
+  { name: 'Music', icon: 'musical-notes-outline' },
+  { name: 'Arts', icon: 'color-palette-outline' },
+  { name: 'Learning', icon: 'book-outline' },
+  { name: 'Family', icon: 'happy-outline' },
+  { name: 'Volunteering', icon: 'heart-outline' },
+  { name: 'Other', icon: 'pricetag-outline' },
+];
+
+export function iconOfCategory(category: string): IconName {
+  return OFFERED_CATEGORIES.find(({ name }) => fold(name) === fold(category))?.icon ?? 'pricetag-outline';
+}
