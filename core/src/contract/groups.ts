@@ -49,6 +49,7 @@ const groupMember = person.extend({ role });
 export type GroupMember = z.output<typeof groupMember>;
 
 const groupAnswer = groupSummary.extend({
+  communityId: z.string().nullable(),
   myRole: role.nullable(),
   myState: membershipState.nullable(),
   /** Whether my joining would wait for an admin. */

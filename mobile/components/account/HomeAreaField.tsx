@@ -22,15 +22,16 @@ const HOME_WORDS = {
 };
 
 interface Props {
-  /** For an area that is not my home. */
-  words?: typeof HOME_WORDS;
+  /** Replaces the wording, as for an area that is not my home. */
+  words?: Partial<typeof HOME_WORDS>;
   value: Point | null;
   /** Its cities are offered first. */
   countryCode: string | null;
   onChange(home: Point | null): void;
 }
 
-export function HomeAreaField({ words = HOME_WORDS, value, countryCode, onChange }: Props): ReactNode {
+export function HomeAreaField({ words, value, countryCode, onChange }: Props): ReactNode {
+  const { title, empty, promise } = { ...HOME_WORDS, ...words };
   const cities = useRead(placesRead, {}).data?.cities ?? [];
   const [open, setOpen] = useState(false);
   const [locating, setLocating] = useState(false);
@@ -65,21 +66,21 @@ export function HomeAreaField({ words = HOME_WORDS, value, countryCode, onChange
     <>
       <ListRow
         icon="location-outline"
-        title={words.title}
-        caption={value ? areaName(value, cities) : words.empty}
+        title={title}
+        caption={value ? areaName(value, cities) : empty}
         onPress={() => setOpen(true)}
       >
         {value && (
           <IconDisc
             icon="close"
             ground="none"
-            label={`Remove ${words.title.toLowerCase()}`}
+            label={`Remove ${title.toLowerCase()}`}
             onPress={() => onChange(null)}
           />
         )}
       </ListRow>
       {open && (
-        <Sheet title={words.title} caption={words.promise} onClose={() => setOpen(false)}>
+        <Sheet title={title} caption={promise} onClose={() => setOpen(false)}>
           <Button
             kind="secondary"
             icon="navigate-outline"

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUnreadMessages } from '@/components/chat/useUnreadMessages';
+import { CommunityOfGroup } from '@/components/communities/CommunityOfGroup';
 import { Button } from '@/components/ui/Button';
 import { FaceStack } from '@/components/ui/FaceStack';
 import { Footer } from '@/components/ui/Footer';
@@ -24,6 +25,7 @@ export function AboutTab({ group }: { group: Group }): ReactNode {
       <Scroll>
         <GroupFacts group={group} />
         {about ? <Txt selectable>{about}</Txt> : null}
+        <CommunityOfGroup groupId={id} />
         {myRole ? (
           <View>
             <ListRow

@@ -3,6 +3,7 @@ import type { Group } from '@social-plans/core/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CommunityLink } from '@/components/communities/CommunityLink';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useClient } from '@/hooks/useClient';
@@ -44,6 +45,7 @@ export function GroupSettingsForm({ group }: { group: Group }): ReactNode {
           onPress={() => router.push(`/group/${id}?tab=members`)}
         />
       </View>
+      <CommunityLink groupId={id} />
     </GroupForm>
   );
 }

@@ -2,9 +2,11 @@ import { plural } from '@social-plans/core';
 import type { Group } from '@social-plans/core/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { GroupCalendar } from '@/components/calendar/GroupCalendar';
 import { useUnreadMessages } from '@/components/chat/useUnreadMessages';
 import { GroupEvents } from '@/components/events/GroupEvents';
 import { GroupIdeas } from '@/components/ideas/GroupIdeas';
+import { GroupLists } from '@/components/todos/GroupLists';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DetailBody } from '@/components/ui/DetailBody';
@@ -19,6 +21,8 @@ const GROUP_TABS = [
   { key: 'members', label: 'Members', show: (group) => <MembersTab group={group} /> },
   { key: 'events', label: 'Events', show: ({ id }) => <GroupEvents groupId={id} /> },
   { key: 'ideas', label: 'Ideas', show: ({ id }) => <GroupIdeas groupId={id} /> },
+  { key: 'calendar', label: 'Calendar', show: ({ id }) => <GroupCalendar groupId={id} /> },
+  { key: 'lists', label: 'Lists', show: ({ id }) => <GroupLists groupId={id} /> },
 ] as const satisfies { key: string; label: string; show(group: Group): ReactNode }[];
 
 export function GroupView({ group, tab }: { group: Group; tab: string | undefined }): ReactNode {

@@ -53,7 +53,7 @@ export function NearbyList({ origin, category, isAtDevice, note }: Props): React
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
             <View style={styles.header}>
-              {isAtDevice && groups.length > 0 && (
+              {groups.length > 0 && (
                 <PinMap
                   origin={origin}
                   pins={groups

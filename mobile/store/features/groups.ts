@@ -2,6 +2,7 @@ import type { Topic } from '@social-plans/core';
 import type { Group, GroupLabel, GroupSummary, Person } from '@social-plans/core/contract';
 import type { GroupRole } from '@social-plans/core/groups';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
+import { chatsRead } from './chat';
 
 export const myGroupsRead = defineRead('GET /me/groups', { topics: () => ['groups'] });
 export const groupRead = defineRead('GET /groups/:id', { topics: ({ id }) => [`group:${id}`] });
@@ -73,10 +74,21 @@ export const startGroup = defineWrite('POST /groups', {
       seed(
         groupRead,
         { id },
-        answer ?? { ...summary, myState: 'active', needsApproval: false, members, requests: [] },
+        answer ?? {
+          ...summary,
+          communityId: null,
+          myState: 'active',
+          needsApproval: false,
+          members,
+          requests: [],
+        },
       ),
       patch(myGroupsRead, {}, ({ groups }) => {
         if (!groups.some((group) => group.id === id)) groups.push(summary);
+      }),
+      patch(chatsRead, {}, ({ chats }) => {
+        if (chats.some(({ groupId }) => groupId === id)) return;
+        chats.unshift({ groupId: id, name: fields.name, myRole: 'admin', lastMessage: null, unread: 0 });
       }),
     ];
   },
@@ -127,6 +139,11 @@ export const withdrawGroupRequest = defineWrite('DELETE /groups/:id/request', {
 function stepOut({ group }: GroupRef): Patch[] {
   return [
     dropFromMine('groups', group),
+    patch(
+      chatsRead,
+      {},
+      (mine) => void (mine.chats = mine.chats.filter(({ groupId }) => groupId !== group.id)),
+    ),
     patchGroup(
       group,
       (draft) => void Object.assign(draft, { myRole: null, myState: null, members: [], requests: [] }),

@@ -1,6 +1,7 @@
 import type { Answer, Group, GroupSummary } from '@social-plans/core/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { PERSON_COLUMNS } from '../accounts/users';
+import { communityIdOf } from '../communities/links';
 import type { Row, Tables } from '../db/tables';
 import type { Db } from '../db/types';
 import type { ReadContext } from '../http/context';
@@ -40,6 +41,7 @@ export async function describeGroup(ctx: ReadContext, group: GroupRow): Promise<
   const members = people.filter(({ state }) => state === 'active');
   return {
     ...group,
+    communityId: await communityIdOf(ctx, group.id),
     memberCount: members.length,
     myRole,
     myState: mine && mine.state !== 'removed' ? mine.state : null,
