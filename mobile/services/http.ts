@@ -47,6 +47,11 @@ export function addressOf(route: string, args: object = {}): { method: string; u
   return { method, url: query ? `${path}?${query}` : path };
 }
 
+export function outcomeOf(status: number, value: unknown): Outcome<unknown> {
+  if (status < 300) return { ok: true, value };
+  return { ok: false, failure: { ...(value as { error: ErrorBody }).error, status } };
+}
+
 export function httpTransport(serverUrl: string): Transport {
   return async ({ method, url, body, token, idempotencyKey }) => {
     const abort = new AbortController();
@@ -64,9 +69,7 @@ export function httpTransport(serverUrl: string): Transport {
       });
       // Our server marks every answer. A hotel's login page can answer 200 to anything.
       if (!reply.headers.has(SERVER_MARK)) return { ok: false, failure: UNREACHABLE };
-      const value: unknown = await reply.json();
-      if (reply.ok) return { ok: true, value };
-      return { ok: false, failure: { ...(value as { error: ErrorBody }).error, status: reply.status } };
+      return outcomeOf(reply.status, await reply.json());
     } catch {
       return { ok: false, failure: UNREACHABLE };
     } finally {

@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import type { Device } from '@/store/device';
 import { newId } from '@/utils/newId';
 import { httpTransport } from './http';
+import { forgetShownPhotos, removePhotoFile } from './photoFiles';
+import { photoTransport } from './photoTransport';
 import { onBrowserNetwork, openSocket, secret, serverUrl } from './platform';
 
 // NetInfo's default is to poll a Google address. Our own requests decide whether we are offline.
@@ -18,6 +20,7 @@ export const thisDevice: Device = {
   transport: httpTransport(serverUrl),
   storage: AsyncStorage,
   secret,
+  photos: { send: photoTransport(serverUrl), remove: removePhotoFile, forgetShown: forgetShownPhotos },
   newId,
   openSocket: (token) => openSocket(`${serverUrl.replace(/^http/, 'ws')}/chat`, token),
   onWake(wake) {

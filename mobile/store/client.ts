@@ -3,7 +3,7 @@ import type { Answer, Query, Route, SessionAnswer } from '@social-plans/core/con
 import { addressOf, UNREACHABLE, type Outcome, type Transport } from '@/services/http';
 import { liveSocket, type LiveSocket, type SocketFrame } from '@/services/liveSocket';
 import type { RouteInput, Submit } from './definitions';
-import type { Device } from './device';
+import type { Device, PhotoRequest } from './device';
 import './features';
 import { openOutbox, type Outbox, type OutboxNews } from './outbox';
 import { openReads, type Reads } from './reads';
@@ -11,8 +11,10 @@ import { offlineChanged, socketChanged } from './slices/connection';
 import { writesRestored } from './slices/outbox';
 import { serverApi } from './slices/server';
 import { sessionChanged } from './slices/session';
+import { photosRestored } from './slices/uploads';
 import { makeStore, type AppStore } from './store';
 import { forgetOtherUsersReads } from './storedReads';
+import { openUploads, type UploadNews, type Uploads } from './uploads';
 
 interface Credentials {
   token: string;
@@ -25,10 +27,11 @@ interface Running {
   send: Transport;
   reads: Reads;
   outbox?: Outbox;
+  uploads?: Uploads;
   socket?: LiveSocket;
 }
 
-export type ClientNews = OutboxNews | { type: 'frame'; frame: SocketFrame };
+export type ClientNews = OutboxNews | UploadNews | { type: 'frame'; frame: SocketFrame };
 
 export interface Client {
   store: AppStore;
@@ -58,11 +61,16 @@ export function createClient(device: Device): Client {
   let stopWaking: (() => void) | undefined;
   let switches = 0;
 
+  function flushQueues({ outbox, uploads }: Running): void {
+    outbox?.flush();
+    uploads?.flush();
+  }
+
   function noteReachable(reachable: boolean): void {
     if (store.getState().connection.offline !== reachable) return;
     store.dispatch(offlineChanged(!reachable));
     if (!reachable) return;
-    running.outbox?.flush();
+    flushQueues(running);
     running.socket?.reconnect();
   }
 
@@ -77,18 +85,25 @@ export function createClient(device: Device): Client {
       return outcome;
     };
     const reads = openReads(store, send, device.storage, credentials?.userId ?? null);
-    const outbox = credentials
-      ? openOutbox({ store, device, send, reads, userId: credentials.userId, announce })
-      : undefined;
-    return { credentials, send, reads, outbox };
+    if (!credentials) return { credentials, send, reads };
+
+    // A photo that stalls says nothing about small requests, so it never marks the app as offline.
+    const sendPhoto = async (request: Omit<PhotoRequest, 'token'>): Promise<Outcome<unknown>> => {
+      const outcome = await device.photos.send({ ...request, token: credentials.token });
+      if (running.send === send && !outcome.ok && outcome.failure.status === 401) void leave(credentials);
+      return outcome;
+    };
+    const parts = { store, device, send, sendPhoto, reads, userId: credentials.userId, announce };
+    return { credentials, send, reads, outbox: openOutbox(parts), uploads: openUploads(parts) };
   }
 
-  function connect({ reads, outbox }: Running, token: string): LiveSocket {
+  function connect(session: Running, token: string): LiveSocket {
+    const { reads } = session;
     return liveSocket(() => device.openSocket(token), {
       onOpen() {
         store.dispatch(socketChanged(true));
         reads.markStale();
-        outbox?.flush();
+        flushQueues(session);
       },
       onClose() {
         store.dispatch(socketChanged(false));
@@ -104,23 +119,28 @@ export function createClient(device: Device): Client {
 
   function halt(): void {
     switches++;
-    for (const part of [running.reads, running.outbox, running.socket]) part?.close();
+    for (const part of [running.reads, running.outbox, running.uploads, running.socket]) part?.close();
   }
 
   async function switchTo(credentials: Credentials | null): Promise<void> {
     halt();
     const turn = switches;
     const next = assemble(credentials);
-    const restores = await Promise.all([next.reads.restore(), next.outbox?.restore()]);
+    const restores = await Promise.all([
+      next.reads.restore(),
+      next.outbox?.restore(),
+      next.uploads?.restore(),
+    ]);
     if (turn !== switches) return;
     running = next;
     store.dispatch(serverApi.util.resetApiState());
     store.dispatch(writesRestored([]));
+    store.dispatch(photosRestored([]));
     store.dispatch(socketChanged(false));
     for (const restore of restores) restore?.();
     store.dispatch(sessionChanged(credentials?.userId ?? null));
     if (credentials) next.socket = connect(next, credentials.token);
-    next.outbox?.flush();
+    flushQueues(next);
   }
 
   /** The user's unsent writes stay on the disk, and go out when the same user signs in again. */
@@ -137,7 +157,7 @@ export function createClient(device: Device): Client {
       stopWaking = device.onWake(() => {
         running.socket?.reconnect();
         running.reads.markStale(running.socket ? ['me'] : undefined);
-        running.outbox?.flush();
+        flushQueues(running);
       });
       const turn = switches;
       const stored = await device.secret.get();
@@ -155,11 +175,11 @@ export function createClient(device: Device): Client {
       await switchTo(credentials);
     },
     async signOut() {
-      const { credentials, reads, outbox } = running;
+      const { credentials, reads, outbox, uploads } = running;
       if (!credentials) return;
       halt();
       void device.transport({ ...addressOf('DELETE /session'), token: credentials.token });
-      await Promise.all([reads.clearStored(), outbox?.clearStored()]);
+      await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
       await leave(credentials);
     },
     submit: async (definition, input) =>

@@ -1,10 +1,24 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
-import type { Transport } from '@/services/http';
+import type { Failure, Outcome, Transport } from '@/services/http';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
   'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
 >;
+
+export interface PickedPhoto {
+  name: string;
+  /** Shrinks it into a file on the device, or says why it could not. */
+  keepAs(id: string): Promise<Failure | null>;
+}
+
+export interface PhotoRequest {
+  /** Of a file that `keepAs` made. */
+  id: string;
+  token: string;
+  signal?: AbortSignal;
+  onProgress(fraction: number): void;
+}
 
 /** All that the data layer needs from the platform, so that it also runs in plain Node. */
 export interface Device {
@@ -12,6 +26,12 @@ export interface Device {
   storage: KeyValueStorage;
   /** Holds the session. */
   secret: { get(): Promise<string | null>; set(value: string): Promise<void>; remove(): Promise<void> };
+  photos: {
+    send(request: PhotoRequest): Promise<Outcome<unknown>>;
+    remove(id: string): Promise<void>;
+    /** Empties the cache of the photos that were displayed. */
+    forgetShown(): Promise<void>;
+  };
   newId(): string;
   openSocket(token: string): WebSocket;
   /** Calls back when the network changes or the app comes to the front. Returns the way to stop. */

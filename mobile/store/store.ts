@@ -9,8 +9,9 @@ import { connectionSlice } from './slices/connection';
 import { outboxSlice } from './slices/outbox';
 import { serverApi, type ThunkExtra } from './slices/server';
 import { sessionSlice } from './slices/session';
+import { uploadsSlice } from './slices/uploads';
 
-const reducer = combineSlices(connectionSlice, outboxSlice, serverApi, sessionSlice);
+const reducer = combineSlices(connectionSlice, outboxSlice, serverApi, sessionSlice, uploadsSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppStore = EnhancedStore<RootState> & {

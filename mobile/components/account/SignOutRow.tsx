@@ -8,7 +8,9 @@ import { useAppSelector } from '@/store/hooks';
 
 export function SignOutRow(): ReactNode {
   const client = useClient();
-  const unsent = useAppSelector(({ outbox }) => outbox.length);
+  const unsent = useAppSelector(
+    ({ outbox, uploads }) => outbox.length + uploads.filter(({ failure }) => !failure).length,
+  );
   const [asking, setAsking] = useState(false);
 
   function signOut(): void {

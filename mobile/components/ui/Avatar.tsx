@@ -1,6 +1,8 @@
 import type { Person } from '@social-plans/core/contract';
+import { storageIdIn } from '@social-plans/core/photos';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { palette, radius, typeface } from '@/constants/theme';
 import { Txt } from './Txt';
 
@@ -18,6 +20,13 @@ export function Avatar({ person, size = 32 }: { person: Face; size?: number }): 
       >
         {letters[0]?.toUpperCase()}
       </Txt>
+      {person.photoUrl ? (
+        <StoredPhoto
+          storageId={storageIdIn(person.photoUrl)}
+          fallback={null}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
-import { httpTransport, UNREACHABLE } from '@/services/http';
+import { httpTransport, outcomeOf, UNREACHABLE } from '@/services/http';
+import { INTERRUPTED } from '@/services/photoFailures';
+import { photoForm } from '../../../server/src/testing/photos';
 import { createClient } from '../client';
 import { viewSelector } from '../view';
 
@@ -23,6 +25,14 @@ export async function phoneOf(world, person, disk = new Map()) {
       async (...args) =>
         born === life ? action(...args) : new Promise(() => undefined);
     const send = (request) => httpTransport(world.server.url)(request);
+    async function sendPhoto({ id, token, onProgress }) {
+      if (!disk.has(`file:${id}`)) return { ok: false, failure: INTERRUPTED };
+      const body = photoForm(disk.get(`file:${id}`), id);
+      const headers = { authorization: `Bearer ${token}` };
+      const reply = await fetch(`${world.server.url}/photos`, { method: 'POST', headers, body });
+      onProgress(1);
+      return outcomeOf(reply.status, await reply.json());
+    }
     return {
       transport: whileAlive((request) => (phone.online ? phone.network(request, send) : NO_ANSWER)),
       storage: {
@@ -39,6 +49,11 @@ export async function phoneOf(world, person, disk = new Map()) {
         get: async () => secret,
         set: async (text) => (secret = text),
         remove: async () => (secret = null),
+      },
+      photos: {
+        send: whileAlive((request) => (phone.online ? phone.photoNetwork(request, sendPhoto) : NO_ANSWER)),
+        remove: whileAlive((id) => void disk.delete(`file:${id}`)),
+        forgetShown: async () => undefined,
       },
       newId: randomUUID,
       openSocket: (token) =>
@@ -58,6 +73,7 @@ export async function phoneOf(world, person, disk = new Map()) {
     client: undefined,
     online: true,
     network: (request, send) => send(request),
+    photoNetwork: (request, send) => send(request),
     hasRoom: (_key) => true,
     writes: () => phone.client.store.getState().outbox,
     pending: () => phone.writes().filter(({ failure }) => !failure),

@@ -11,7 +11,7 @@ export function isDuplicate(error: unknown): boolean {
 }
 
 const OUTAGE_CODE =
-  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ENOSPC|ECONN|EPIPE|ETIMEDOUT|08|53|57P|40P01)/;
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ENOSPC|EDQUOT|EROFS|ECONN|EPIPE|ETIMEDOUT|08|53|57P|40P01)/;
 // pg gives these failures no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;

@@ -38,7 +38,14 @@ export class RawAnswer {
   ) {}
 }
 
-export interface Handler {
+interface Intake {
+  /** Only its own `limits` count, so that a burst of these cannot use up the caller's other requests. */
+  countedApart?: boolean;
+  /** The body is a form with a file, which `prepare` reads from the request. */
+  multipart?: boolean;
+}
+
+export interface Handler extends Intake {
   route: Route;
   audience: 'anyone' | 'guests' | 'members';
   limits: RateLimit[];
@@ -51,7 +58,7 @@ export function serialize<R extends Route>(route: R, answer: Answer<R>): string 
   return schema ? JSON.stringify(schema.parse(answer)) : NO_ANSWER;
 }
 
-interface Guarded<R extends Route, Context, Subject> {
+interface Guarded<R extends Route, Context, Subject> extends Intake {
   /** Lets in people who came by an event's link and have no account. */
   openToGuests?: boolean;
   limits?: RateLimit[];
@@ -66,9 +73,14 @@ export function myself({ me }: ReadContext): Viewer {
 
 function guarded(
   route: Route,
-  options: { openToGuests?: boolean; limits?: RateLimit[] },
+  {
+    openToGuests,
+    limits = [],
+    countedApart,
+    multipart,
+  }: Intake & { openToGuests?: boolean; limits?: RateLimit[] },
 ): Omit<Handler, 'answer'> {
-  return { route, audience: options.openToGuests ? 'guests' : 'members', limits: options.limits ?? [] };
+  return { route, audience: openToGuests ? 'guests' : 'members', limits, countedApart, multipart };
 }
 
 export function read<R extends Route, Subject>(

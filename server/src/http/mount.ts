@@ -1,5 +1,6 @@
+import fastifyMultipart from '@fastify/multipart';
 import { errorAnswer, routes, type RouteSchemas } from '@social-plans/core/contract';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifySchema, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import type { Services, Viewer } from './context';
 import { RawAnswer, type Handler } from './handlers';
@@ -16,13 +17,14 @@ declare module 'fastify' {
 
 const NO_FIELDS = z.object({});
 
-function schemaOf({ route, audience }: Handler): FastifySchema {
+function schemaOf({ route, audience, multipart }: Handler): FastifySchema {
   const { summary, query, body, answer = NO_FIELDS } = routes[route] as RouteSchemas;
   return {
     summary,
     security: audience === 'anyone' ? [] : [{ session: [] }],
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(multipart && { consumes: ['multipart/form-data'] }),
     response: { 200: answer, default: errorAnswer },
   };
 }
@@ -45,7 +47,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
     const [method, url] = handler.route.split(' ') as [string, string];
     const ownLimits = handler.limits.map((limit) => limiter(app, scale, limit));
 
-    app.route({
+    const route: RouteOptions = {
       method,
       url,
       schema: schemaOf(handler),
@@ -56,7 +58,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
         if (!viewer) throw signedOut();
         if (viewer.kind === 'guest' && handler.audience === 'members')
           throw forbidden('This needs an account');
-        return limitUser(request, reply);
+        if (!handler.countedApart) await limitUser(request, reply);
       },
       preValidation(request, _reply, done) {
         checkParams(request.params as Record<string, string>);
@@ -70,6 +72,13 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
         if (!(answer instanceof RawAnswer)) return reply.send(answer);
         return reply.headers(answer.headers).send(answer.payload);
       },
-    });
+    };
+    if (!handler.multipart) app.route(route);
+    // In a scope of its own, so that no other route accepts a form or pays for the plugin's hooks.
+    else
+      void app.register(async (forms) => {
+        await forms.register(fastifyMultipart);
+        forms.route(route);
+      });
   }
 }

@@ -1,0 +1,80 @@
+import { plural } from '@social-plans/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Inline } from '@/components/ui/Inline';
+import { Panel } from '@/components/ui/Panel';
+import { ProgressLine } from '@/components/ui/ProgressLine';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { isPassing } from '@/services/http';
+import type { QueuedPhoto } from '@/store/slices/uploads';
+import { useQueuedPhotos } from './useQueuedPhotos';
+
+const REFUSALS_NAMED = 2;
+
+/** How my unsent photos for an event, or with null for my profile, are getting on. */
+export function UploadStatus({ eventId }: { eventId: string | null }): ReactNode {
+  const client = useClient();
+  const queued = useQueuedPhotos(eventId);
+  const waiting = queued.filter(({ failure }) => !failure);
+  const refused = queued.filter(({ failure }) => failure);
+  const retryable = refused.filter(({ failure }) => isPassing(failure!));
+  const { progress = 0, delay } = waiting[0] ?? {};
+
+  function each(photos: QueuedPhoto[], action: 'retry' | 'discard'): () => void {
+    return () => photos.forEach(({ id }) => void client.current().uploads?.[action](id));
+  }
+
+  return (
+    <>
+      {refused.length > 0 && (
+        <Panel>
+          <Inline>
+            <View style={styles.words}>
+              <Txt variant="row">{plural(refused.length, 'file')} not added</Txt>
+              {refused.slice(0, REFUSALS_NAMED).map(({ id, name, failure }) => (
+                <ErrorText key={id}>{`${name}: ${failure!.message}`}</ErrorText>
+              ))}
+              {refused.length > REFUSALS_NAMED && (
+                <Txt variant="meta" tone="muted">
+                  and {refused.length - REFUSALS_NAMED} more
+                </Txt>
+              )}
+            </View>
+            {retryable.length > 0 && (
+              <Button small kind="light" label="Retry" onPress={each(retryable, 'retry')} />
+            )}
+            <IconDisc icon="close" ground="none" label="Dismiss" onPress={each(refused, 'discard')} />
+          </Inline>
+        </Panel>
+      )}
+      {waiting.length > 0 && (
+        <Panel>
+          <Inline>
+            <View role="status" style={styles.words}>
+              <Txt variant="row">
+                {plural(waiting.length, 'photo')} {delay ? 'waiting' : 'uploading'}
+              </Txt>
+              {delay ? (
+                <Txt variant="meta" tone="muted">
+                  {delay.status === 0 ? 'Sending resumes when you are online.' : delay.message}
+                </Txt>
+              ) : (
+                <ProgressLine done={Math.round(progress * 100)} total={100} label="Upload" />
+              )}
+            </View>
+            {delay && (
+              <Button small kind="light" label="Retry" onPress={each(waiting.slice(0, 1), 'retry')} />
+            )}
+            <IconDisc icon="close" ground="none" label="Cancel upload" onPress={each(waiting, 'discard')} />
+          </Inline>
+        </Panel>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1, gap: 4 } });

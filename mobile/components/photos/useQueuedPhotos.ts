@@ -1,0 +1,8 @@
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '@/store/hooks';
+import type { QueuedPhoto } from '@/store/slices/uploads';
+
+/** My unsent photos for an event or, with null, for my profile. */
+export function useQueuedPhotos(eventId: string | null): QueuedPhoto[] {
+  return useAppSelector(({ uploads }) => uploads.filter((photo) => photo.eventId === eventId), shallowEqual);
+}

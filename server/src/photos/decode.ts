@@ -1,0 +1,67 @@
+import { MAX_PHOTO_MEGAPIXELS, PHOTO_LONG_EDGE } from '@social-plans/core/photos';
+import type Sharp from 'sharp';
+import { Refusal } from '../http/refusals';
+
+const THUMBNAIL_SHORT_EDGE = 400;
+const PATIENCE = { seconds: 30 };
+// sharp would also open SVG, TIFF and more, whose parsers nobody needs to reach from outside.
+const SIGNATURES = /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF....WEBP)/s;
+
+export interface DecodedPhoto {
+  full: Buffer;
+  thumbnail: Buffer;
+  width: number;
+  height: number;
+}
+
+let library: Promise<typeof Sharp> | undefined;
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+function loadSharp(): Promise<typeof Sharp> {
+  return (library ??= import('sharp').then(({ default: sharp }) => {
+    sharp.cache(false);
+    sharp.concurrency(2);
+    return sharp;
+  }));
+}
+
+/** One photo at a time bounds the memory, and leaves Node's other threads to files and passwords. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = lastInLine.then(work);
+  lastInLine = result.then(
+    () => undefined,
+    () => undefined,
+  );
+  return result;
+}
+
+function refuseAsDamaged(): never {
+  throw new Refusal(400, 'not_a_photo', "That photo is damaged and can't be read");
+}
+
+/** Upright JPEGs that hold the pixels and none of the original's metadata. */
+export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
+  if (!SIGNATURES.test(bytes.toString('latin1', 0, 12)))
+    throw new Refusal(400, 'not_a_photo', "That file isn't a JPEG, PNG, WebP or GIF photo");
+  const sharp = await loadSharp();
+  // Many cameras write JPEGs that draw a warning and decode well.
+  const original = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  const { width, height } = await original.metadata().catch(refuseAsDamaged);
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6)
+    throw new Refusal(413, 'too_large', `A photo can have up to ${MAX_PHOTO_MEGAPIXELS} megapixels`);
+
+  return inTurn(async () => {
+    const { data: full, info } = await original
+      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 })
+      .timeout(PATIENCE)
+      .toBuffer({ resolveWithObject: true })
+      .catch(refuseAsDamaged);
+    const thumbnail = await sharp(full)
+      .resize(THUMBNAIL_SHORT_EDGE, THUMBNAIL_SHORT_EDGE, { fit: 'outside', withoutEnlargement: true })
+      .jpeg({ quality: 75 })
+      .toBuffer();
+    return { full, thumbnail, width: info.width, height: info.height };
+  });
+}
