@@ -75,7 +75,6 @@ export function spansByDay<Each extends Span>(spans: readonly Each[], timeZone: 
 export function hoursOnDay(span: Span, day: string, timeZone: string): string {
   const [first, last] = edgeDays(span, timeZone);
   const [start, end] = [clockText(span.startsAt, timeZone), clockText(span.endsAt, timeZone)];
-  if (span.startsAt === span.endsAt) return start;
   const startsInside = day === first && start !== '00:00';
   const endsInside = day === last && end !== '00:00';
   if (!startsInside && !endsInside) return 'All day';

@@ -1,6 +1,7 @@
 import { spanText } from '@social-plans/core';
 import { hoursOnDay } from '@social-plans/core/calendar';
 import type { CalendarEntry } from '@social-plans/core/contract';
+import { dueDayAndClock } from '@social-plans/core/todoDue';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
@@ -38,6 +39,10 @@ function lookOf({ kind, id, planId, myRsvp }: CalendarEntry): {
 export function EntryRow({ entry, day }: { entry: CalendarEntry; day: string }): ReactNode {
   const { submit } = useClient();
   const { icon, note, path } = lookOf(entry);
+  const hours =
+    entry.kind === 'todo'
+      ? dueDayAndClock(entry.startsAt, viewerZone).clock
+      : hoursOnDay(entry, day, viewerZone);
 
   function remove({ id, startsAt, endsAt }: CalendarEntry): void {
     void submit(unmarkBusy, { id, startsAt, endsAt });
@@ -51,7 +56,7 @@ export function EntryRow({ entry, day }: { entry: CalendarEntry; day: string }):
     <ListRow
       icon={icon}
       title={entry.title}
-      caption={[hoursOnDay(entry, day, viewerZone), note, entry.groupName].filter(Boolean).join(' · ')}
+      caption={[hours, note, entry.groupName].filter(Boolean).join(' · ')}
       onPress={path ? () => router.push(path) : undefined}
     >
       {entry.kind === 'busy' && (
