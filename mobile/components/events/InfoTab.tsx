@@ -1,5 +1,6 @@
 import type { EventDetail } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
+import { SaveEventFile } from '@/components/calendar/SaveEventFile';
 import { GuestAccountPrompt } from '@/components/eventLinks/GuestAccountPrompt';
 import { Footer } from '@/components/ui/Footer';
 import { Scroll } from '@/components/ui/Scroll';
@@ -20,6 +21,7 @@ export function InfoTab({ event }: { event: EventDetail }): ReactNode {
         {event.description ? <Txt selectable>{event.description}</Txt> : null}
         {event.state !== 'cancelled' && <TurnoutBanner event={event} />}
         <EventPin event={event} />
+        {event.state === 'upcoming' && <SaveEventFile event={event} />}
         {event.canManage && event.state === 'upcoming' && <HostActions event={event} />}
         <GuestAccountPrompt />
       </Scroll>

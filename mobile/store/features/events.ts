@@ -2,6 +2,7 @@ import { headcountOf, toMillis, type Span, type Topic } from '@social-plans/core
 import type { Body, EventDetail, EventSummary, Guest, Person } from '@social-plans/core/contract';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
 import { bagRead, bringListRead, newEventPatches, rsvpPatches } from './bring';
+import { calendarRead, putOnCalendar, takeOffCalendar } from './calendar';
 
 export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
 export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });
@@ -39,17 +40,18 @@ function patchSummary(id: string, change: (summary: EventSummary) => void): Patc
 
 /** Shows an event that the server does not have yet: its page, its empty list and its card on Home. */
 export function seedEvent(event: EventDetail): Patch[] {
-  const { id, guests } = event;
+  const { id, title, startsAt, endsAt, myRsvp, groupId, guests } = event;
   const faces = guests.filter(({ rsvp }) => rsvp === 'going');
   return [
     seed(eventRead, { id }, event),
     ...newEventPatches(event),
+    putOnCalendar({ id, kind: 'event', title, startsAt, endsAt, myRsvp, groupId }),
     patch(eventsRead, {}, ({ events }, { when }) => {
       if (when === 'past' || events.some((each) => each.id === id)) return;
       events.push({ ...event, faces, bring: { total: 0, covered: 0, mine: [] } });
       events.sort(bySoonestStart);
     }),
-    patch(groupEventsRead, { id: event.groupId ?? '' }, ({ events }) => {
+    patch(groupEventsRead, { id: groupId ?? '' }, ({ events }) => {
       if (!events.some((each) => each.id === id)) events.push(event);
       events.sort(bySoonestStart);
     }),
@@ -104,6 +106,9 @@ export const changeEvent = defineWrite('PATCH /events/:id', {
     patchSummary(id, (summary) => Object.assign(summary, changes)),
     patch(eventsRead, {}, ({ events }, { when }) => when !== 'past' && events.sort(bySoonestStart)),
     patch(bagRead, {}, ({ events }) => Object.assign(events.find((each) => each.id === id) ?? {}, changes)),
+    patch(calendarRead, {}, ({ entries }) =>
+      Object.assign(entries.find((each) => each.id === id) ?? {}, changes),
+    ),
   ],
   stale: ({ id }) => eventTopics(id),
 });
@@ -116,6 +121,7 @@ export const callOffEvent = defineWrite('POST /events/:id/cancel', {
     patch(eventRead, { id }, (event) => (event.state = 'cancelled')),
     patchSummary(id, (summary) => (summary.state = 'cancelled')),
     patch(bringListRead, { id }, (list) => (list.locked = true)),
+    takeOffCalendar(id),
     patch(bagRead, {}, (bag) => (bag.events = bag.events.filter((each) => each.id !== id))),
   ],
   stale: ({ id }) => eventTopics(id),
@@ -180,6 +186,7 @@ export const answerEvent = defineWrite('POST /events/:id/rsvp', {
         if (isMine) summary.myRsvp = value;
         if (isMine && value === 'declined') summary.bring.mine = [];
       }),
+      ...(isMine && value === 'declined' ? [takeOffCalendar(id)] : []),
       ...rsvpPatches({ eventId: id, userId, value, headcount }, meId),
     ];
   },

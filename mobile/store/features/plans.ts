@@ -3,6 +3,7 @@ import type { Person, Plan, PlanSlot, TalliedPlan } from '@social-plans/core/con
 import { bySoonest, isSameSpan, type VoteValue } from '@social-plans/core/plans';
 import { viewerZone } from '@/utils/viewerZone';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
+import { putOnCalendar, takeOffCalendar } from './calendar';
 import { seedEvent } from './events';
 import { ideaBecomesPlan } from './ideas';
 
@@ -54,8 +55,11 @@ function patchPlan({ planId }: PlanRef, change: (plan: Plan) => void): Patch[] {
   ];
 }
 
-function leaveList({ planId }: PlanRef): Patch {
-  return patch(plansRead, {}, (list) => void (list.plans = list.plans.filter(({ id }) => id !== planId)));
+function leaveLists({ planId }: PlanRef): Patch[] {
+  return [
+    patch(plansRead, {}, (list) => void (list.plans = list.plans.filter(({ id }) => id !== planId))),
+    takeOffCalendar(planId),
+  ];
 }
 
 function replaceSlot(plan: Plan, slotId: string, ...replacement: PlanSlot[]): void {
@@ -91,8 +95,10 @@ export const proposePlan = defineWrite('POST /plans', {
   describe: ({ title }) => `Your plan ${title}`,
   typed: ({ title, placeName }) => `${title}\n${placeName}`.trim(),
   apply(input, { answer = unsentPlan(input) }) {
+    const { id: planId, title, groupId } = answer;
     return [
-      seed(planRead, { id: answer.id }, answer),
+      seed(planRead, { id: planId }, answer),
+      ...input.slots.map((slot) => putOnCalendar({ ...slot, kind: 'slot', title, planId, groupId })),
       ...(answer.ideaId ? ideaBecomesPlan(answer.ideaId) : []),
       patch(plansRead, {}, ({ plans }) => {
         if (!plans.some(({ id }) => id === answer.id)) plans.unshift(answer);
@@ -196,7 +202,7 @@ export const finalizePlan = defineWrite('POST /plans/:id/finalize', {
     const outcome: Partial<Plan> = { state: 'finalized', finalSlotId: input.slot.id, eventId: answer.id };
     return [
       ...seedEvent(answer),
-      leaveList(input),
+      ...leaveLists(input),
       ...patchPlan(input, (plan) => Object.assign(plan, outcome)),
     ];
   },
@@ -207,6 +213,6 @@ export const callOffPlan = defineWrite('POST /plans/:id/cancel', {
   name: 'callOffPlan',
   request: ({ planId }: PlanRef) => ({ params: { id: planId } }),
   describe: ({ title }) => `Cancelling ${title}`,
-  apply: (input) => [leaveList(input), ...patchPlan(input, (plan) => (plan.state = 'cancelled'))],
+  apply: (input) => [...leaveLists(input), ...patchPlan(input, (plan) => (plan.state = 'cancelled'))],
   stale,
 });

@@ -18,6 +18,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // A deleted account must not linger in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
