@@ -3,6 +3,7 @@ import type { DietNeed } from '@social-plans/core/bring/diets';
 import { mayEditItem } from '@social-plans/core/bring/permissions';
 import { needText } from '@social-plans/core/bring/wording';
 import type { BringItem } from '@social-plans/core/contract';
+import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
@@ -69,7 +70,30 @@ export function ItemSheet({ item, needs, userId, draft, scope }: Props): ReactNo
     saveClaim(scope, item, userId, { quantity, note: typed.note || null, tags });
   }
 
+  function addAsExpense(): void {
+    const typed = noteForm.current?.check();
+    if (typed === null || (typed && countProblem(quantity, range))) return;
+    const note = typed ? typed.note || null : (held?.note ?? null);
+    // What was changed here is kept, since the expense's form leads on to the costs and not back.
+    if (note !== held?.note || quantity !== held.quantity || String(tags) !== String(held.tags)) save();
+    scope.show(null);
+    router.push({
+      pathname: `/event/${scope.eventId}/expense`,
+      params: { note: note ? `${item.label}: ${note}` : item.label },
+    });
+  }
+
   const extras = [
+    isMine && held && (
+      <Button
+        key="paid"
+        small
+        kind="secondary"
+        icon="receipt-outline"
+        label="I paid for this"
+        onPress={addAsExpense}
+      />
+    ),
     mayAct && held && (
       <Button
         key="release"

@@ -1,6 +1,11 @@
 import type { EventDetail } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
+import { Loaded } from '@/components/ui/Loaded';
+import { useRead } from '@/hooks/useRead';
+import { costsRead } from '@/store/features/costs';
+import { CostsBoard } from './CostsBoard';
 
-export function CostsTab(_: { event: EventDetail }): ReactNode {
-  return null;
+export function CostsTab({ event }: { event: EventDetail }): ReactNode {
+  const read = useRead(costsRead, { id: event.id });
+  return <Loaded read={read}>{(costs) => <CostsBoard event={event} costs={costs} />}</Loaded>;
 }

@@ -1,0 +1,23 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ExpenseForm } from '@/components/costs/ExpenseForm';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useRead } from '@/hooks/useRead';
+import { costsRead } from '@/store/features/costs';
+import { eventRead } from '@/store/features/events';
+
+export default function ExpensePage(): ReactNode {
+  const { id, expenseId, note } = useLocalSearchParams<{ id: string; expenseId?: string; note?: string }>();
+  const event = useRead(eventRead, { id });
+  const costs = useRead(costsRead, { id });
+  if (!event.data || !costs.data)
+    return (
+      <Page ground="card">
+        <Loaded<unknown> read={event.data ? costs : event}>{() => null}</Loaded>
+      </Page>
+    );
+  if (expenseId && !costs.data.expenses.some((each) => each.id === expenseId))
+    return <Redirect href={`/event/${id}?tab=costs`} />;
+  return <ExpenseForm event={event.data} costs={costs.data} expenseId={expenseId} note={note} />;
+}

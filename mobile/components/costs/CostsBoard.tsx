@@ -1,0 +1,85 @@
+import type { EventCosts, EventDetail } from '@social-plans/core/contract';
+import { balancesOf } from '@social-plans/core/costs';
+import { balanceText } from '@social-plans/core/money/format';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footer } from '@/components/ui/Footer';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/theme';
+import { balanceRows, expenseRows, type CostRow } from './costRows';
+import { DebtRow } from './DebtRow';
+import { ExpenseRow } from './ExpenseRow';
+import { ExpenseSheet } from './ExpenseSheet';
+import { MyStanding } from './MyStanding';
+import { useCostScope } from './scope';
+
+const VIEWS = ['Expenses', 'Balances'] as const;
+
+export function CostsBoard({ event, costs }: { event: EventDetail; costs: EventCosts }): ReactNode {
+  const scope = useCostScope(event, costs);
+  const { expenses } = costs;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Expenses');
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = expenses.find(({ id }) => id === openId);
+  const balances = balancesOf(expenses);
+
+  function draw(row: CostRow): ReactElement {
+    if (row.kind === 'heading') return <SectionLabel>{row.text}</SectionLabel>;
+    if (row.kind === 'debt') return <DebtRow debt={row.debt} scope={scope} />;
+    if (row.kind === 'expense') return <ExpenseRow expense={row.expense} scope={scope} onOpen={setOpenId} />;
+    const { userId, amountCents, currency } = row.balance;
+    return (
+      <ListRow leading={<Avatar person={scope.personOf(userId)} />} title={scope.nameOf(userId)}>
+        <Txt variant="row" tone={amountCents > 0 ? 'progress' : amountCents < 0 ? 'ink' : 'muted'}>
+          {balanceText(amountCents, currency)}
+        </Txt>
+      </ListRow>
+    );
+  }
+
+  return (
+    <>
+      <List
+        data={
+          view === 'Expenses' ? expenseRows(expenses, 'expense') : balanceRows(balances, expenses, scope.meId)
+        }
+        getItemType={({ kind }) => kind}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => draw(item)}
+        ListHeaderComponent={
+          expenses.length > 0 ? (
+            <View style={styles.header}>
+              <MyStanding balances={balances} scope={scope} />
+              <ChipRow role="radiogroup" label="Show">
+                {VIEWS.map((each) => (
+                  <Chip key={each} label={each} selected={each === view} onPress={() => setView(each)} />
+                ))}
+              </ChipRow>
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="receipt-outline"
+            text="No expenses yet. Add what you paid, and see who owes whom."
+          />
+        }
+      />
+      <Footer>
+        <Button icon="add" label="Add an expense" onPress={() => router.push(`/event/${event.id}/expense`)} />
+      </Footer>
+      {opened && <ExpenseSheet expense={opened} scope={scope} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.tight, paddingTop: space.gap } });

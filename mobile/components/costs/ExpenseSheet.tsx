@@ -1,0 +1,71 @@
+import { dayText, inWords } from '@social-plans/core';
+import type { Expense } from '@social-plans/core/contract';
+import { moneyText } from '@social-plans/core/money/format';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Panel } from '@/components/ui/Panel';
+import { Sheet } from '@/components/ui/Sheet';
+import { Txt } from '@/components/ui/Txt';
+import { useClient } from '@/hooks/useClient';
+import { removeExpense } from '@/store/features/costs';
+import { viewerZone } from '@/utils/viewerZone';
+import type { CostScope } from './scope';
+import { splitText } from './splitText';
+
+interface Props {
+  expense: Expense;
+  scope: CostScope;
+  onClose(): void;
+}
+
+export function ExpenseSheet({ expense, scope, onClose }: Props): ReactNode {
+  const { submit } = useClient();
+  const [deleting, setDeleting] = useState(false);
+  const { id, eventId, payerId, participantIds, note } = expense;
+  const amount = moneyText(expense.amountCents, expense.currency);
+  const mayChange = scope.mayChange(expense);
+  const names = participantIds.map((userId) => scope.nameOf(userId, 'you'));
+
+  function edit(): void {
+    onClose();
+    router.push(`/event/${eventId}/expense?expenseId=${id}`);
+  }
+
+  if (deleting)
+    return (
+      <ConfirmSheet
+        title={`Delete this expense of ${amount}?`}
+        caption="Everyone's balance changes. What was already paid back stays."
+        confirmLabel="Delete expense"
+        onConfirm={() => void submit(removeExpense, expense)}
+        onClose={onClose}
+      />
+    );
+  return (
+    <Sheet
+      title={note || 'Expense'}
+      caption={`${scope.nameOf(payerId)} paid ${amount} · added ${dayText(expense.createdAt, viewerZone)}`}
+      onClose={onClose}
+      footer={
+        mayChange && (
+          <>
+            <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
+            <Button grow label="Edit" onPress={edit} />
+          </>
+        )
+      }
+    >
+      <Panel>
+        <Txt variant="row">For {inWords(names, names.length)}</Txt>
+        <Txt>{splitText(expense, names.length)}</Txt>
+      </Panel>
+      {!mayChange && (
+        <Txt variant="meta" tone="muted">
+          Only the payer or the host can change it.
+        </Txt>
+      )}
+    </Sheet>
+  );
+}
