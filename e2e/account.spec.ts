@@ -4,7 +4,6 @@ import { befriend, expect, hostEvent, picture, test as base } from './support/fi
 
 const test = base.extend({
   outside: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const [provider, mail] = await Promise.all([startProvider(), startMailServer()]);
       await use({ provider, mail });

@@ -8,7 +8,7 @@ import { hostEvent, member, openApp } from '@/testing/app';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
-  const { getRandomValues, hash, randomUUID } = require('node:crypto');
+  const { getRandomValues, hash, randomUUID } = jest.requireActual('node:crypto');
   return {
     randomUUID,
     getRandomValues,

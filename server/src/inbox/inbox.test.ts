@@ -51,3 +51,19 @@ test("marking as read leaves newer entries and other people's alone", async () =
   expect((await sam.get('/notifications')).notifications.map(({ read }) => read)).toEqual([false, true]);
   expect((await maya.get('/notifications')).unread).toBe(1);
 });
+
+test('an area that I turn off stays out of my inbox alone, until I turn it on', async () => {
+  const [maya, sam, jo] = await world.friends('Maya', 'Sam', 'Jo');
+  const kindsFor = async (member) =>
+    (await member.get('/notifications')).notifications.map(({ kind }) => kind);
+  expect((await sam.patch('/me', { mutedNotices: ['event'] })).mutedNotices).toEqual(['event']);
+  await world.event(maya, [sam, jo]);
+  const slots = [world.span(3), world.span(4)];
+  await maya.post('/plans', { title: 'Games', inviteeIds: [sam.id], timeZone: 'UTC', slots });
+  expect([await kindsFor(sam), await kindsFor(jo)]).toEqual([['plan.invited'], ['event.invited']]);
+
+  await sam.patch('/me', { mutedNotices: [] });
+  await world.event(maya, [sam]);
+  expect(await kindsFor(sam)).toContain('event.invited');
+  expect((await sam.send('PATCH', '/me', { mutedNotices: ['weather'] })).status).toBe(400);
+});
