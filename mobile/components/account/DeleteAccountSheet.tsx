@@ -17,12 +17,12 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
   const { call, busy, failure } = useCall();
 
   async function erase(): Promise<void> {
-    const { reads, outbox } = client.current();
+    const { reads, outbox, uploads } = client.current();
     if (!(await call('DELETE /me', {})).ok) return;
     router.dismissTo('/');
     await client.signOut();
     // The closed socket can end the session before the answer arrives, and signing out then wipes nothing.
-    await Promise.all([reads.clearStored(), outbox?.clearStored()]);
+    await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
     toast('Your account is deleted');
   }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ProfilePhotoField } from '@/components/photos/ProfilePhotoField';
 import { Field } from '@/components/ui/Field';
 import { CountryField } from './CountryField';
 import { HomeAreaField } from './HomeAreaField';
@@ -10,6 +11,7 @@ export function ProfileFields({ draft }: { draft: ProfileDraft }): ReactNode {
   const { form, choose } = draft;
   return (
     <>
+      <ProfilePhotoField displayName={form.values.displayName || undefined} />
       <Field
         label="Your name"
         placeholder="What your friends call you"

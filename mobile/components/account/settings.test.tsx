@@ -26,7 +26,7 @@ jest.mock('@/services/deviceNotifications', () => ({
   replaceScheduled: jest.fn(async () => undefined),
 }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 test('turning bring lists off drops the reminder, and deleting the account empties the device', async () => {
   const maya = await member('Maya');

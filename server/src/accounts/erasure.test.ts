@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { inTransaction } from '../http/context';
 import { issueResetLink } from '../identities/passwordReset';
 import { formGroup } from '../testing/groups';
+import { uploadSample } from '../testing/photos';
 import { socketOf } from '../testing/socket';
 import { testWorld } from '../testing/world';
 
@@ -29,7 +30,7 @@ async function tablesHolding(trace) {
 }
 
 describe('after an account that used everything is deleted', () => {
-  let her, maya, sam, stranger, party, hers, plan, group, ice, socket, traces, inviteSam;
+  let her, maya, sam, stranger, party, hers, plan, group, ice, socket, traces, inviteSam, face;
 
   async function joinAsGuestThenSignUp() {
     party = await world.event(maya);
@@ -42,6 +43,8 @@ describe('after an account that used everything is deleted', () => {
     const { token } = await world.caller(guest.token).post('/auth/email', { ...SIGN_IN, create: true });
     const me = await world.caller(token).patch('/me', { ...PROFILE, visibility: 'public' });
     her = { ...withReceipts(world.caller(token)), ...me };
+    face = await uploadSample(her);
+    await her.put('/me/photo', { storageId: face });
     await inTransaction(world.server.services, (ctx) => issueResetLink(ctx, SIGN_IN.email));
     for (const friend of [maya, sam]) {
       const { id } = await friend.post('/friendships', { userId: her.id });
@@ -60,6 +63,21 @@ describe('after an account that used everything is deleted', () => {
     inviteSam = () =>
       maya.send('POST', `/events/${party.id}/guests`, { guestIds: [sam.id] }, keyed('invite'));
     expect(JSON.stringify((await inviteSam()).body)).toContain('Zephyrine');
+
+    await her.post(`/events/${party.id}/photos`, { storageId: await uploadSample(her) });
+    await maya.post(`/events/${party.id}/expenses`, {
+      payerId: her.id,
+      amountCents: 1000,
+      currency: 'EUR',
+      participantIds: [her.id, maya.id],
+      note: 'Ice',
+    });
+    await maya.post(`/events/${party.id}/repayments`, {
+      fromId: maya.id,
+      toId: her.id,
+      amountCents: 100,
+      currency: 'EUR',
+    });
 
     hers = await world.event(her, [maya, sam]);
     await sam.post(`/events/${hers.id}/rsvp`, { value: 'going' });
@@ -98,12 +116,12 @@ describe('after an account that used everything is deleted', () => {
     await planAndBring();
     await shareAndTalk();
     traces = [SIGN_IN.email, 'Zephyrine', 'Quill', '47.37', '122.83', '"NZ"', 'kosher', 'Kayaks'];
-    traces.push(her.handle, her.inviteCode, her.authSubject);
+    traces.push(her.handle, her.inviteCode, her.authSubject, face);
     for (const trace of traces) expect(await tablesHolding(trace), trace).not.toEqual([]);
     await her.delete('/me');
   });
 
-  test('no table holds its address, name, handle, home, diet or ideas', async () => {
+  test('no table holds its address, name, handle, home, photo, diet or ideas', async () => {
     for (const trace of traces) expect.soft(await tablesHolding(trace), trace).toEqual([]);
   });
 
@@ -128,6 +146,12 @@ describe('after an account that used everything is deleted', () => {
     expect(await sam.get(`/events/${hers.id}`)).toMatchObject({ host: gone, canManage: true });
     expect(JSON.stringify(await maya.get(`/groups/${group.id}/messages`))).toContain('Deleted user');
     expect((await maya.get(`/groups/${group.id}`)).myRole).toBe('admin');
+  });
+
+  test('its expenses stay, so that balances still sum to zero', async () => {
+    const { balances } = await maya.get(`/events/${party.id}/balances`);
+    const owed = Object.fromEntries(balances.map(({ userId, amountCents }) => [userId, amountCents]));
+    expect(owed).toMatchObject({ [her.id]: 400, [maya.id]: -400 });
   });
 
   test('its friendships and requests are gone', async () => {

@@ -9,7 +9,9 @@ function without({ id, displayName }: User, answer: string): string {
   return JSON.stringify(JSON.parse(answer), (key, value: Record<string, unknown> | null) => {
     // The bring list explains what it left out in sentences that name people.
     if (key === 'skipped' && Array.isArray(value))
-      return value.map((line: string) => line.replaceAll(displayName, DELETED_USER_NAME));
+      return value.map((line: string) => line.replaceAll(`${displayName} `, `${DELETED_USER_NAME} `));
+    // A like is answered with the whole idea.
+    if (value?.authorId === id && 'likers' in value) return { ...value, text: '', placeName: null };
     if (value?.userId !== id && value?.id !== id) return value;
     return { ...value, ...Object.fromEntries(Object.entries(BLANKS).filter(([field]) => field in value)) };
   });
