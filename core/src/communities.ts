@@ -7,6 +7,8 @@ export const MAX_OWNED_COMMUNITIES = 20;
 export const MAX_COMMUNITY_GROUPS = 200;
 /** A group's open invitations, and likewise its open requests. */
 export const MAX_GROUP_PROPOSALS = 20;
+/** What a search by name shows of communities, of my groups and of public ones. */
+export const MAX_NAME_MATCHES = 20;
 
 /** `invited` waits for an admin of the group, and `requested` for the community's owner. */
 export const LINK_STATES = ['linked', 'invited', 'requested'] as const;

@@ -31,3 +31,16 @@ export function balanceText(amountCents: number, currency: string): string {
   const sign = amountCents === 0 ? '' : amountCents > 0 ? '+' : '−';
   return `${sign}${moneyText(amountCents, currency)}`;
 }
+
+/** "€12.00 (Pizza)" */
+export function costText({
+  amountCents,
+  currency,
+  note,
+}: {
+  amountCents: number;
+  currency: string;
+  note: string;
+}): string {
+  return `${moneyText(amountCents, currency)}${note && ` (${note})`}`;
+}

@@ -89,7 +89,7 @@ export function ItemSheet({ item, needs, userId, draft, scope }: Props): ReactNo
         key="paid"
         small
         kind="secondary"
-        icon="receipt-outline"
+
         label="I paid for this"
         onPress={addAsExpense}
       />

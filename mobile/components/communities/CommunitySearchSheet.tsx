@@ -1,3 +1,4 @@
+import { MAX_NAME_MATCHES } from '@social-plans/core/communities';
 import type { Community } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,7 +30,7 @@ export function CommunitySearchSheet({ onPick, onClose }: Props): ReactNode {
       <Loaded read={read}>
         {({ communities }) => (
           <View>
-            {communities.map((community) => {
+            {communities.slice(0, MAX_NAME_MATCHES).map((community) => {
               const label = community.ownerId === me.id ? 'Join' : 'Ask to join';
               return (
                 <ListRow key={community.id} title={community.name} last={community === communities.at(-1)}>

@@ -67,10 +67,14 @@ export function ExpenseForm({ event, costs, expenseId, note }: Props): ReactNode
     ...new Set([me.id, ...peopleIn(firstSplit), ...event.guests.map(({ userId }) => userId)]),
   ].map(scope.personOf);
 
+  // Beside the button too, since a long guest list scrolls the amount out of sight.
+  const noOne = participantIds.length === 0 ? 'Pick at least one person to split it between' : null;
+  const obstacle = money ? noOne : 'Check the amount';
+
   function save(): boolean {
     setTried(true);
     const typed = form.check();
-    if (!typed || !money || participantIds.length === 0) return false;
+    if (!typed || !money || noOne) return false;
     const fields = { ...money, payerId, participantIds, note: typed.note };
     const changes = expense && changesTo(expense, fields);
     if (!changes)
@@ -90,7 +94,7 @@ export function ExpenseForm({ event, costs, expenseId, note }: Props): ReactNode
       title={expense ? 'Edit expense' : 'New expense'}
       submitLabel={expense ? 'Save' : 'Add expense'}
       dirty={form.dirty || amountChanged || split !== firstSplit}
-      error={tried && participantIds.length === 0 ? 'Pick at least one person to split it between' : null}
+      error={tried ? obstacle : null}
       onSubmit={save}
     >
       <AmountField amount={amount} showsProblem={tried} likelyCurrencies={currencies} />

@@ -34,7 +34,7 @@ export function SplitFields({ people, split, onChange, payerNote, shareNote }: P
       <View role="group" aria-label="Paid by" style={styles.part}>
         <Txt variant="chip">Paid by</Txt>
         <PeopleChips
-          kind="members"
+          kind="guests"
           role="radio"
           people={people}
           selectedIds={[payerId]}
@@ -53,7 +53,7 @@ export function SplitFields({ people, split, onChange, payerNote, shareNote }: P
           />
         </Inline>
         <PeopleChips
-          kind="members"
+          kind="guests"
           role="checkbox"
           people={people}
           selectedIds={participantIds}

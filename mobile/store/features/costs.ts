@@ -1,7 +1,7 @@
 import type { Topic } from '@social-plans/core';
 import type { Expense } from '@social-plans/core/contract';
 import { asRepayment, type Debt } from '@social-plans/core/costs';
-import { moneyText } from '@social-plans/core/money/format';
+import { costText, moneyText } from '@social-plans/core/money/format';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
 
 // The names in it change with the event's guests.
@@ -13,8 +13,6 @@ export type ExpenseFields = Pick<Expense, 'payerId' | 'amountCents' | 'currency'
 type Placed = Pick<Expense, 'id' | 'eventId' | 'createdAt'>;
 
 const stale = ({ eventId }: { eventId: string }): Topic[] => [`costs:${eventId}`];
-const inShort = ({ amountCents, currency, note }: ExpenseFields): string =>
-  `${moneyText(amountCents, currency)}${note && ` (${note})`}`;
 
 /** Gives an event that the server does not have yet its empty costs. */
 export function seedCosts(eventId: string): Patch {
@@ -35,8 +33,8 @@ export const recordExpense = defineWrite('POST /events/:id/expenses', {
     params: { id: eventId },
     body,
   }),
-  describe: (expense) => `The expense of ${inShort(expense)}`,
-  typed: (expense) => inShort(expense),
+  describe: (expense) => `The expense of ${costText(expense)}`,
+  typed: (expense) => costText(expense),
   apply: (expense, { answer }) => putFirst(answer ?? { ...expense, kind: 'expense' }),
   stale: (expense) => stale(expense),
   creates: ({ id }) => [id],
@@ -48,8 +46,8 @@ export const changeExpense = defineWrite('PATCH /expenses/:id', {
     params: { id: expense.id },
     body: changes,
   }),
-  describe: ({ expense }) => `Your changes to the expense of ${inShort(expense)}`,
-  typed: ({ expense, changes }) => inShort({ ...expense, ...changes }),
+  describe: ({ expense }) => `Your changes to the expense of ${costText(expense)}`,
+  typed: ({ expense, changes }) => costText({ ...expense, ...changes }),
   apply: ({ expense, changes }) => [
     patch(costsRead, { id: expense.eventId }, ({ expenses }) =>
       Object.assign(expenses.find(({ id }) => id === expense.id) ?? {}, changes),

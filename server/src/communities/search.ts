@@ -1,9 +1,8 @@
 import { searchByWords, searchForm } from '@social-plans/core';
+import { MAX_NAME_MATCHES } from '@social-plans/core/communities';
 import type { Community, LinkableGroup } from '@social-plans/core/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { ReadContext } from '../http/context';
-
-const MOST_MATCHES = 20;
 
 function contains(text: Expression<string>, part: string): Expression<SqlBool> {
   return sql<SqlBool>`${text} like lower(${`%${part.replace(/[!%_]/g, '!$&')}%`}) escape '!'`;
@@ -18,7 +17,7 @@ export async function findCommunities({ db }: ReadContext, typed: string): Promi
     .where((eb) => eb.and(words.map((word) => contains(eb.ref('searchName'), word))))
     .orderBy(sql`length("searchName")`)
     .orderBy('id')
-    .limit(MOST_MATCHES)
+    .limit(MAX_NAME_MATCHES)
     .execute();
 }
 
@@ -56,7 +55,7 @@ export async function findCandidates(
     .where((eb) => eb('state', '=', 'linked').or('communityId', '=', communityId));
   const free = groupOutlines(ctx).where('groups.id', 'not in', taken);
   const allMine = await free.where('memberships.userId', '=', ctx.me.id).orderBy('groups.name').execute();
-  const mine = searchByWords(allMine, typed, ({ name }) => name);
+  const mine = searchByWords(allMine, typed, ({ name }) => name).slice(0, MAX_NAME_MATCHES);
   if (typed === '') return mine;
 
   const name = sql<string>`lower("groups"."name")`;
@@ -68,7 +67,7 @@ export async function findCandidates(
     )
     .orderBy(sql`length("groups"."name")`)
     .orderBy('groups.id')
-    .limit(MOST_MATCHES)
+    .limit(MAX_NAME_MATCHES)
     .execute();
   return [...mine, ...others];
 }

@@ -8,7 +8,7 @@ import {
   repaymentsAlong,
   type Cost,
 } from '@social-plans/core/costs';
-import { moneyText } from '@social-plans/core/money/format';
+import { costText } from '@social-plans/core/money/format';
 import type { EventAccess, EventRow } from '../events/access';
 import { guestIdsOf } from '../events/guests';
 import type { WriteContext } from '../http/context';
@@ -18,10 +18,6 @@ import type { ExpenseAccess } from './access';
 import { asExpense, expensesOf } from './ledger';
 
 type NotedCost = Cost & { note: string };
-
-function inShort({ amountCents, currency, note }: NotedCost): string {
-  return `${moneyText(amountCents, currency)}${note && ` (${note})`}`;
-}
 
 /** Refreshes every guest's costs, and tells those among `userIds` who are still guests what I did. */
 async function announce(ctx: WriteContext, event: EventRow, userIds: string[], did: string): Promise<void> {
@@ -87,7 +83,7 @@ export async function addExpense(
   const cost: NotedCost = { ...fields, kind: 'expense', note };
   await requireGuests(ctx, event.id, cost, []);
   requireRoom(others, cost);
-  await announce(ctx, event, [cost.payerId], `noted that you paid ${inShort(cost)}`);
+  await announce(ctx, event, [cost.payerId], `noted that you paid ${costText(cost)}`);
   return insertCost(ctx, event, id, cost);
 }
 
@@ -107,7 +103,7 @@ export async function addRepayment(
   if (stranger)
     throw badInput(stranger === debt.fromId ? 'fromId' : 'toId', 'They have no part in these costs');
   requireRoom(others, cost);
-  await announce(ctx, event, peopleIn(cost), `marked ${inShort(cost)} as paid back`);
+  await announce(ctx, event, peopleIn(cost), `marked ${costText(cost)} as paid back`);
   return insertCost(ctx, event, id, cost);
 }
 
@@ -131,14 +127,14 @@ export async function editExpense(
     .where('id', '=', id)
     .execute();
   if (payerId !== expense.payerId)
-    await announce(ctx, event, [payerId], `noted that you paid ${inShort(edited)}`);
-  await announce(ctx, event, [expense.payerId], `changed your expense of ${inShort(expense)}`);
+    await announce(ctx, event, [payerId], `noted that you paid ${costText(edited)}`);
+  await announce(ctx, event, [expense.payerId], `changed your expense of ${costText(expense)}`);
   return edited;
 }
 
 export async function deleteExpense(ctx: WriteContext, { event, expense }: ExpenseAccess): Promise<void> {
   await ctx.db.deleteFrom('expenses').where('id', '=', expense.id).execute();
   await (expense.kind === 'repayment'
-    ? announce(ctx, event, peopleIn(expense), `took back a repayment of ${inShort(expense)}`)
-    : announce(ctx, event, [expense.payerId], `deleted your expense of ${inShort(expense)}`));
+    ? announce(ctx, event, peopleIn(expense), `took back a repayment of ${costText(expense)}`)
+    : announce(ctx, event, [expense.payerId], `deleted your expense of ${costText(expense)}`));
 }

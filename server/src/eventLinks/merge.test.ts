@@ -4,6 +4,7 @@ import { inTransaction } from '../http/context';
 import { findViewer } from '../http/sessions';
 import { linkSteps, outcome } from '../testing/eventLinks';
 import { formGroup } from '../testing/groups';
+import { uploadSample } from '../testing/photos';
 import { testWorld } from '../testing/world';
 import { adoptGuestSession } from './merge';
 
@@ -211,4 +212,13 @@ test("someone who left an event's group and came back by its link keeps that pla
   await account.post(`/groups/${group.id}/leave`);
   await adopt(await join(await host.post(`${path}/link`), 'Jo', 'maybe'), account);
   expect(await answers({ host, path })).toEqual([[account.id, 'maybe']]);
+});
+
+test("a guest's photos become the account's to delete", async () => {
+  const event = await party();
+  const [guest, account] = [await join(event, 'Jo'), await world.member('Joanna')];
+  const storageId = await uploadSample(guest);
+  await guest.post(`${event.path}/photos`, { storageId });
+  await adopt(guest, account);
+  expect(await outcome(account.send('DELETE', `/photos/${storageId}`))).toBe('200 ok');
 });

@@ -6,6 +6,7 @@ import { loadEvent, type EventRow } from '../events/access';
 import { eventTopics, hintEventChanged } from '../events/guests';
 import { dropGuest, recordRsvp } from '../events/rsvp';
 import type { Viewer, Writer } from '../http/context';
+import { movePhotos } from '../photos/eventPhotos';
 import { userOfSession } from './callers';
 import { isKeptOut, placeOf, type Place } from './places';
 import { endPersonalAccess } from './removal';
@@ -14,6 +15,7 @@ import { endPersonalAccess } from './removal';
 const RECORD_MOVERS: ((ctx: Writer, eventId: string, fromId: string, toId: string) => Promise<void>)[] = [
   moveBringRecords,
   moveCostRecords,
+  movePhotos,
   moveNotices,
 ];
 
