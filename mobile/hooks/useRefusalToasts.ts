@@ -19,6 +19,7 @@ export function useRefusalToasts(): void {
       client.listen((news) => {
         if (news.type === 'storageFull')
           toast("This device's storage is full. Keep the app open until your changes have synced.");
+        if (news.type === 'photoRefused') toast(`${news.photo.name}: ${news.photo.failure!.message}`);
         if (news.type !== 'refused') return;
         const { reason, remedy } = describeRefusal(news.write);
         toast(reason, remedy && { label: remedy.label, onPress: () => takeRemedy(client, news.write) });

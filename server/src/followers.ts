@@ -2,7 +2,6 @@ import { busyFollower } from './busy/follower';
 import { chatFollower } from './chat/follower';
 import { circleFollower } from './circles/follower';
 import { communityFollower } from './communities/follower';
-import { costFollower } from './costs/follower';
 import { eventFollower } from './events/follower';
 import { groupFollower } from './groups/follower';
 import type { Follower } from './http/context';
@@ -17,7 +16,6 @@ export const followers: Follower[] = [
   chatFollower,
   circleFollower,
   communityFollower,
-  costFollower,
   eventFollower,
   groupFollower,
   ideaFollower,

@@ -2,6 +2,7 @@ import type { EventDetail } from '@social-plans/core/contract';
 import type { ReactNode } from 'react';
 import { SaveEventFile } from '@/components/calendar/SaveEventFile';
 import { GuestAccountPrompt } from '@/components/eventLinks/GuestAccountPrompt';
+import { EventCover } from '@/components/photos/EventCover';
 import { Footer } from '@/components/ui/Footer';
 import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
@@ -16,6 +17,7 @@ export function InfoTab({ event }: { event: EventDetail }): ReactNode {
   return (
     <>
       <Scroll>
+        <EventCover eventId={event.id} />
         <ClosedNote event={event} />
         <WhenAndWhere event={event} />
         {event.description ? <Txt selectable>{event.description}</Txt> : null}

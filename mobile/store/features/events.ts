@@ -3,6 +3,7 @@ import type { Body, EventDetail, EventSummary, Guest, Person } from '@social-pla
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
 import { bagRead, bringListRead, newEventPatches, rsvpPatches } from './bring';
 import { calendarRead, putOnCalendar, takeOffCalendar } from './calendar';
+import { seedCosts } from './costs';
 
 export const eventsRead = defineRead('GET /events', { topics: () => ['event', 'bring'], pagedBy: 'events' });
 export const eventRead = defineRead('GET /events/:id', { topics: ({ id }) => [`event:${id}`] });
@@ -45,6 +46,7 @@ export function seedEvent(event: EventDetail): Patch[] {
   return [
     seed(eventRead, { id }, event),
     ...newEventPatches(event),
+    seedCosts(id),
     putOnCalendar({ id, kind: 'event', title, startsAt, endsAt, myRsvp, groupId }),
     patch(eventsRead, {}, ({ events }, { when }) => {
       if (when === 'past' || events.some((each) => each.id === id)) return;

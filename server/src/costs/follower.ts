@@ -1,3 +1,0 @@
-import type { Follower } from '../http/context';
-
-export const costFollower: Follower = {};
