@@ -33,7 +33,7 @@ test('signing in with a provider leads through setup, and its refusal is shown',
 }) => {
   const page = await open(null, '/profile');
   await expect(button(page, 'Continue with Town')).toBeVisible();
-  await picture(page, 'sign-in');
+  await picture(page, 'sign-in-provider');
   outside.provider.service.once('beforeAuthorizeRedirect', ({ url }) =>
     url.searchParams.set('error', 'server_error'),
   );
@@ -43,7 +43,6 @@ test('signing in with a provider leads through setup, and its refusal is shown',
   await button(page, 'Continue with Town').click();
   await page.getByLabel('Your name').fill('Lena Town');
   await page.getByRole('radio', { name: 'Private' }).click();
-  await picture(page, 'setup');
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByText('@lena_town')).toBeVisible();
 });

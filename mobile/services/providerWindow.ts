@@ -4,7 +4,7 @@ import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
-export type ProviderOutcome =
+type ProviderOutcome =
   | { type: 'code'; grant: Omit<Body<'POST /auth/social/token'>, 'provider'> }
   | { type: 'closed' }
   | { type: 'refused'; reason: string };

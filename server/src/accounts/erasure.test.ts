@@ -59,7 +59,9 @@ describe('after an account that used everything is deleted', () => {
     [ice] = items;
     await her.put(`/bring-items/${ice.id}/claim`, { note: 'Crushed' });
     await her.put(`/bring-items/${ice.id}/packed`, { packed: true });
+    await her.patch('/me', { displayName: 'Formerly Named' });
     await maya.post(`/events/${party.id}/bring-items/take-back`, { itemIds: [ice.id] });
+    await her.patch('/me', { displayName: NAME });
     inviteSam = () =>
       maya.send('POST', `/events/${party.id}/guests`, { guestIds: [sam.id] }, keyed('invite'));
     expect(JSON.stringify((await inviteSam()).body)).toContain('Zephyrine');
@@ -116,7 +118,7 @@ describe('after an account that used everything is deleted', () => {
     await planAndBring();
     await shareAndTalk();
     traces = [SIGN_IN.email, 'Zephyrine', 'Quill', '47.37', '122.83', '"NZ"', 'kosher', 'Kayaks'];
-    traces.push(her.handle, her.inviteCode, her.authSubject, face);
+    traces.push('Formerly Named', her.handle, her.inviteCode, her.authSubject, face);
     for (const trace of traces) expect(await tablesHolding(trace), trace).not.toEqual([]);
     await her.delete('/me');
   });

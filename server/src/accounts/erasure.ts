@@ -67,7 +67,7 @@ export async function eraseAccount(ctx: Writer, userId: string): Promise<void> {
   await endFriendships(ctx, userId);
   await endSessions(ctx, userId);
   for (const table of OWN_TABLES) await ctx.db.deleteFrom(table).where('userId', '=', userId).execute();
-  await blankInReceipts(ctx, user);
+  await blankInReceipts(ctx, userId);
   await blankProfile(ctx, userId);
   await touchEventsOf(ctx, userId);
 

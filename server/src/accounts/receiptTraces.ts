@@ -1,34 +1,39 @@
 import { DELETED_USER_NAME } from '@social-plans/core';
 import type { Writer } from '../http/context';
-import type { User } from './users';
 
 const BLANKS = { displayName: DELETED_USER_NAME, handle: null, photoUrl: null, diets: [] };
 
 /** Keeps the answer's shape, since an app that sends the write again still has to read it. */
-function without({ id, displayName }: User, answer: string): string {
+function without(goneId: string, answer: string): string {
   return JSON.stringify(JSON.parse(answer), (key, value: Record<string, unknown> | null) => {
-    // The bring list explains what it left out in sentences that name people.
-    if (key === 'skipped' && Array.isArray(value))
-      return value.map((line: string) => line.replaceAll(`${displayName} `, `${DELETED_USER_NAME} `));
+    // The bring list explains what it left out in sentences, which can hold any name that they ever had.
+    if (key === 'skipped') return [];
     // A like is answered with the whole idea.
-    if (value?.authorId === id && 'likers' in value) return { ...value, text: '', placeName: null };
-    if (value?.userId !== id && value?.id !== id) return value;
+    if (value?.authorId === goneId && 'likers' in value) return { ...value, text: '', placeName: null };
+    if (value?.userId !== goneId && value?.id !== goneId) return value;
     return { ...value, ...Object.fromEntries(Object.entries(BLANKS).filter(([field]) => field in value)) };
   });
 }
 
 /** Other people's receipts hold whole answers, such as an event with its guests. */
-export async function blankInReceipts({ db }: Writer, user: User): Promise<void> {
-  const nameInJson = JSON.stringify(user.displayName).slice(1, -1);
-  // The engines read a backslash in a pattern differently, and a wildcard only finds a few rows too many.
-  const namePattern = `%"skipped":%${nameInJson.replaceAll('\\', '_').replaceAll('%', '_')}%`;
+export async function blankInReceipts({ db }: Writer, goneId: string): Promise<void> {
+  const fellowGuests = db
+    .selectFrom('eventGuests as theirs')
+    .innerJoin('eventGuests as others', 'others.eventId', 'theirs.eventId')
+    .select('others.userId')
+    .where('theirs.userId', '=', goneId);
   const mentions = await db
     .selectFrom('receipts')
     .select(['userId', 'key', 'answer'])
-    .where((eb) => eb('answer', 'like', `%${user.id}%`).or('answer', 'like', namePattern))
+    .where((eb) =>
+      eb.or([
+        eb('answer', 'like', `%${goneId}%`),
+        eb('userId', 'in', fellowGuests).and('answer', 'like', '%"skipped":["%'),
+      ]),
+    )
     .execute();
   for (const { userId, key, answer } of mentions) {
-    const blanked = without(user, answer);
+    const blanked = without(goneId, answer);
     if (blanked === answer) continue;
     await db
       .updateTable('receipts')
