@@ -1,15 +1,11 @@
 import type { LinkableGroup } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Sheet } from '@/components/ui/Sheet';
-import { Txt } from '@/components/ui/Txt';
 import { useRead } from '@/hooks/useRead';
 import { candidatesRead } from '@/store/features/communities';
+import { NameMatches } from './NameMatches';
 import { groupCaption } from './pageRows';
 import { useSettledName } from './useSettledName';
 
@@ -32,33 +28,13 @@ export function GroupSearchSheet({ communityId, onPick, onClose }: Props): React
       <Field bare label="Search public groups" inputMode="search" value={typed} onChangeText={setTyped} />
       <Loaded read={read}>
         {({ groups }) => (
-          <View>
-            {groups.map((group) => {
-              const label = group.myRole === 'admin' ? 'Add' : 'Invite';
-              return (
-                <ListRow
-                  key={group.id}
-                  leading={<Avatar person={{ displayName: group.name }} />}
-                  title={group.name}
-                  caption={groupCaption(group)}
-                  last={group === groups.at(-1)}
-                >
-                  <Button
-                    small
-                    label={label}
-                    aria-label={`${label} ${group.name}`}
-                    onPress={() => onPick(group)}
-                  />
-                </ListRow>
-              );
-            })}
-            {groups.length === 0 && (
-              <Txt tone="muted">
-                {name ? 'No public group of that name is free to join.' : "Type a public group's name."} A
-                private group can ask to join from its settings.
-              </Txt>
-            )}
-          </View>
+          <NameMatches
+            matches={groups}
+            whenEmpty={`${name ? 'No public group of that name is free to join.' : "Type a public group's name."} A private group can ask to join from its settings.`}
+            captionOf={groupCaption}
+            actionOf={({ myRole }) => (myRole === 'admin' ? 'Add' : 'Invite')}
+            onPick={onPick}
+          />
         )}
       </Loaded>
     </Sheet>
