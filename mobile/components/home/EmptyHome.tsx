@@ -7,6 +7,7 @@ export function EmptyHome(): ReactNode {
   return (
     <EmptyState icon="people-outline" text="Add friends or join a group to see ideas.">
       <Button label="Add friends" onPress={() => router.push('/friends')} />
+      <Button kind="light" label="Find a group" onPress={() => router.navigate('/groups')} />
       <Button kind="light" label="Host an event" onPress={() => router.push('/event/new')} />
     </EmptyState>
   );

@@ -5,7 +5,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useRead } from '@/hooks/useRead';
 import { circlesRead } from '@/store/features/circles';
 
-export function IdeaTags({ idea }: { idea: Idea }): ReactNode {
+export function IdeaTags({ idea, withoutPlace }: { idea: Idea; withoutPlace?: boolean }): ReactNode {
   const forCircle = idea.audienceType === 'circle';
   const circles = useRead(circlesRead, forCircle ? {} : null).data?.circles;
   const circleName = idea.audienceId
@@ -13,7 +13,7 @@ export function IdeaTags({ idea }: { idea: Idea }): ReactNode {
     : 'Only you';
   return (
     <Inline wraps>
-      {idea.placeName ? <Tag icon="location-outline" label={idea.placeName} /> : null}
+      {idea.placeName && !withoutPlace ? <Tag icon="location-outline" label={idea.placeName} /> : null}
       {idea.groupName ? <Tag icon="people-outline" label={idea.groupName} /> : null}
       {forCircle && <Tag icon="lock-closed-outline" label={circleName} />}
       <Tag icon="bulb-outline" label="Idea" />

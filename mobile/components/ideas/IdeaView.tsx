@@ -63,7 +63,8 @@ export function IdeaView({ idea }: { idea: Idea }): ReactNode {
               <Txt variant="title" selectable>
                 {idea.text}
               </Txt>
-              <IdeaTags idea={idea} />
+              <IdeaTags idea={idea} withoutPlace />
+              {idea.placeName ? <ListRow last icon="location-outline" title={idea.placeName} /> : null}
               <SectionLabel>{plural(likeCount, 'like')}</SectionLabel>
             </View>
           }
