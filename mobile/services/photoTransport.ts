@@ -12,6 +12,7 @@ export function photoTransport(serverUrl: string): Device['photos']['send'] {
   return async ({ id, token, signal, onProgress }) => {
     const file = await formPartOf(id);
     if (!file) return { ok: false, failure: INTERRUPTED };
+    if (signal?.aborted) return { ok: false, failure: UNREACHABLE };
     const form = new FormData();
     form.append('id', id);
     form.append('file', file);

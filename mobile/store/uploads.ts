@@ -12,6 +12,7 @@ import {
   type PhotoRequest,
   type PickedPhoto,
 } from './device';
+import type { Outbox } from './outbox';
 import type { Reads } from './reads';
 import { photoChanged, photoDropped, photosQueued, photosRestored, type QueuedPhoto } from './slices/uploads';
 import type { AppStore } from './store';
@@ -21,19 +22,11 @@ const TRIES_ON_SERVER_ERROR = 3;
 
 export type UploadNews = { type: 'photoRefused'; photo: QueuedPhoto };
 
-export interface Uploads {
-  /** Returns the step that puts the stored queue into the store. */
-  restore(): Promise<() => void>;
+export interface Uploads extends Omit<Outbox, 'submit'> {
   /** Queues photos for an event or, with null, for my profile. Settles once they would survive a restart. */
   add(eventId: string | null, picked: PickedPhoto[]): Promise<void>;
   /** One try, outside the queue, for a caller that attaches the upload itself. */
   sendNow(picked: PickedPhoto, onProgress: PhotoRequest['onProgress']): Promise<Outcome<Upload>>;
-  /** Sends now, without waiting for the back-off. */
-  flush(): void;
-  retry(id: string): void;
-  discard(id: string): Promise<void>;
-  clearStored(): Promise<void>;
-  close(): void;
 }
 
 interface Parts {
