@@ -6,7 +6,7 @@ import { forbidden, notFound } from '../http/refusals';
 
 export type CommunityRow = Row<'communities'>;
 
-export const communityById = parentLoader('communities');
+const communityById = parentLoader('communities');
 
 /** Any member may look at a community. What its page holds depends on who looks. */
 export async function anyCommunity(ctx: ReadContext, communityId: string): Promise<CommunityRow> {
