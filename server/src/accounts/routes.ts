@@ -14,7 +14,13 @@ export const accountHandlers: Handler[] = [
     run: (ctx, me) => endSessions(ctx, me.id, me.tokenHash),
   }),
   read('GET /me', { openToGuests: true, access: myself, run: (ctx, me) => describeMe(ctx, me.id) }),
-  write('DELETE /me', { keepsNoReceipt: true, access: myself, run: (ctx, me) => eraseAccount(ctx, me.id) }),
+  write('DELETE /me', {
+    // Anyone's write can name this person, and one that is under way would outlive the clean-up.
+    alone: true,
+    keepsNoReceipt: true,
+    access: myself,
+    run: (ctx, me) => eraseAccount(ctx, me.id),
+  }),
   read('GET /places', { access: myself, run: async () => allPlaces() }),
   write('PATCH /me', {
     // The answer holds the invite link. Sending the same change twice does no harm.

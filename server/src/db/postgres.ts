@@ -1,29 +1,63 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Socket } from 'node:net';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { isDeadlock } from './failures';
-import { postgresBus } from './postgresBus';
+import { isDeadlock, isOutage } from './failures';
+import { ABANDONED_MS, postgresBus } from './postgresBus';
 import type { Tables } from './tables';
-import type { Database, Db } from './types';
+import { BUS_GAP, type Database, type Db, type WriteOptions } from './types';
 
 const DEADLOCK_TRIES = 4;
+const CONNECT_MS = 5000;
+// Any number will do, as long as every release uses the same.
+const WRITE_LOCK = 7_440_001;
+
+// The timeout frees the locks of a machine that died without closing its connections.
+const opening = (lock: string): CompiledQuery =>
+  CompiledQuery.raw(
+    `select set_config('idle_in_transaction_session_timeout', '${ABANDONED_MS}', true), ${lock}(${WRITE_LOCK})`,
+  );
+const BESIDE_OTHERS = opening('pg_advisory_xact_lock_shared');
+const ALONE = opening('pg_advisory_xact_lock');
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const types = new pg.TypeOverrides();
   // Times, counts and sums all fit a double; pg would return them as strings.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
+
+  const sockets = new Set<Socket>();
+  function stream(): Socket {
+    const socket = new Socket().once('close', () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  const hangUp = (): void => sockets.forEach((socket) => socket.destroy());
+
+  const config = { connectionString, types, stream, connectionTimeoutMillis: CONNECT_MS };
+  const pool = new pg.Pool(config);
   // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const bus = await postgresBus(pool);
+  // pg waits for an answer for as long as TCP does, which can be for ever.
+  const bus = await postgresBus({ connectionString, stream }, hangUp);
 
-  async function transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+  async function transact<Result>(
+    work: (tx: Db) => Promise<Result>,
+    { alone }: WriteOptions = {},
+  ): Promise<Result> {
     for (let tries = 1; ; tries++) {
+      let committing = false;
       try {
-        return await db.transaction().execute(work);
+        return await db.transaction().execute(async (tx) => {
+          await tx.executeQuery(alone ? ALONE : BESIDE_OTHERS);
+          const result = await work(tx);
+          committing = true;
+          return result;
+        });
       } catch (error) {
+        // The commit may have gone through, and then its hints will never be sent.
+        if (committing && isOutage(error)) bus.publish(BUS_GAP, null);
         if (tries === DEADLOCK_TRIES || !isDeadlock(error)) throw error;
       }
     }
@@ -34,8 +68,9 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     bus,
     transact,
     async close() {
-      await bus.close();
       await db.destroy();
+      await bus.close();
+      hangUp();
     },
   };
 }

@@ -1,55 +1,131 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { localBus } from './localBus';
 import { BUS_GAP, type Bus } from './types';
 
 const CHANNEL = 'social_plans';
-const RELISTEN_MS = 1000;
+const GOODBYE = 'goodbye';
+const BEAT_MS = 1000;
+/** A database that takes this long over the simplest query counts as lost. */
+const SILENT_MS = 5000;
+/** PostgreSQL ends the session of a process that it has not heard from for this long. */
+export const ABANDONED_MS = 10_000;
 
-/** LISTEN/NOTIFY, whose payloads must stay under 8,000 bytes. */
-export async function postgresBus(pool: pg.Pool): Promise<Bus & { close(): Promise<void> }> {
+const OTHER_PROCESSES = `select pid from pg_stat_activity
+  where application_name = '${CHANNEL}' and datname = current_database() and pid != pg_backend_pid()`;
+
+/**
+ * LISTEN/NOTIFY, whose payloads must stay under 8,000 bytes. A message is sent after its write's commit, so it can
+ * be lost, but only with the sender's one connection. Whoever sees such a connection break publishes a gap.
+ */
+export async function postgresBus(
+  config: pg.ClientConfig,
+  onSilence: () => void,
+): Promise<Bus & { close(): Promise<void> }> {
   const local = localBus();
   const self = randomUUID();
-  let listener: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
+  /** The other processes' connections, and whether each has said goodbye. */
+  const peers = new Map<number, boolean>();
+  let client: pg.Client;
+  let unsent: string[] = [];
+  let steps = Promise.resolve();
+  let connected = false;
   let closed = false;
 
-  async function listen(): Promise<void> {
-    listener = new pg.Client(pool.options);
-    // Every failure also ends the client, which is where the retry starts.
-    listener.on('error', () => undefined);
-    listener.once('end', () => {
-      if (!closed) retry = setTimeout(relisten, RELISTEN_MS).unref();
-    });
-    listener.on('notification', ({ payload }) => {
-      const [sender, channel, message] = JSON.parse(payload!) as [string, string, unknown];
-      if (sender !== self) local.publish(channel, message);
-    });
-    await listener.connect();
-    await listener.query(`listen ${CHANNEL}`);
+  function watched<Result>(answer: Promise<Result>): Promise<Result> {
+    const timer = setTimeout(onSilence, SILENT_MS);
+    return answer.finally(() => clearTimeout(timer));
   }
 
-  function relisten(): void {
-    listen().then(
-      () => local.publish(BUS_GAP, null),
-      () => listener.end(),
+  /** A client takes one query at a time. */
+  function inTurn(step: () => Promise<unknown>): Promise<void> {
+    return (steps = steps.then(async () => {
+      await step().catch(() => {
+        connected = false;
+        void client.end();
+      });
+    }));
+  }
+
+  function hear({ payload, processId }: pg.Notification): void {
+    const [sender, channel, message] = JSON.parse(payload!) as [string, string, unknown];
+    if (sender === self) return;
+    peers.set(processId, channel === GOODBYE);
+    local.publish(channel, message);
+  }
+
+  async function connect(): Promise<void> {
+    // A failure also fails the next query, which is where it is dealt with.
+    client = new pg.Client(config).on('error', () => undefined).on('notification', hear);
+    await watched(client.connect());
+    await watched(
+      client.query(
+        `set application_name = '${CHANNEL}'; set idle_session_timeout = ${ABANDONED_MS}; listen ${CHANNEL}`,
+      ),
+    );
+    peers.clear();
+    await checkPeers();
+    connected = true;
+    // So that the others notice if this process dies before their next look.
+    send('hello', null);
+  }
+
+  async function checkPeers(): Promise<void> {
+    const known = [...peers.keys()];
+    const { rows } = await watched(client.query<{ pid: number }>(OTHER_PROCESSES));
+    const present = new Set(rows.map(({ pid }) => pid));
+    for (const pid of present) if (!peers.has(pid)) peers.set(pid, false);
+    for (const pid of known.filter((each) => !present.has(each))) {
+      if (!peers.get(pid)) local.publish(BUS_GAP, null);
+      peers.delete(pid);
+    }
+  }
+
+  async function flush(): Promise<void> {
+    const payloads = unsent;
+    unsent = [];
+    if (!connected) return;
+    await watched(
+      client.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads]),
     );
   }
 
-  await listen();
+  function send(channel: string, message: unknown): void {
+    if (unsent.push(JSON.stringify([self, channel, message])) === 1) void inTurn(flush);
+  }
+
+  function publish(channel: string, message: unknown): void {
+    local.publish(channel, message);
+    send(channel, message);
+  }
+
+  async function beat(): Promise<void> {
+    if (closed) return;
+    if (connected) return checkPeers();
+    await connect();
+    publish(BUS_GAP, null);
+  }
+
+  async function keepBeating(): Promise<void> {
+    while (!closed) {
+      await sleep(BEAT_MS, undefined, { ref: false });
+      await inTurn(beat);
+    }
+  }
+
+  await connect().catch((error: unknown) => {
+    void client.end();
+    throw error;
+  });
+  void keepBeating();
   return {
     subscribe: local.subscribe,
-    publish(channel, message) {
-      local.publish(channel, message);
-      // A lost hint is harmless: the write is already stored, and apps refetch when they reconnect.
-      pool
-        .query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify([self, channel, message])])
-        .catch(() => undefined);
-    },
+    publish,
     async close() {
       closed = true;
-      clearTimeout(retry);
-      await listener.end();
+      send(GOODBYE, null);
+      await inTurn(() => watched(client.end()));
     },
   };
 }

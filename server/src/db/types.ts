@@ -9,13 +9,18 @@ export interface Bus {
   subscribe<Message>(channel: string, listener: (message: Message) => void): void;
 }
 
-/** Published locally after a time in which messages from other processes may have been missed. */
+/** Published after a time in which messages may have been lost. */
 export const BUS_GAP = 'gap';
+
+export interface WriteOptions {
+  /** Waits for the writes under way and holds up new ones, in every process. On SQLite all writes run like this. */
+  alone?: boolean;
+}
 
 export interface Database {
   db: Db;
   bus: Bus;
   /** Resolves once the work is durable. `work` may run again after a deadlock, and must do only database work. */
-  transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  transact<Result>(work: (tx: Db) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   close(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import type { Topic } from '@social-plans/core';
 import type { Row } from '../db/tables';
-import type { Database, Db } from '../db/types';
+import type { Database, Db, WriteOptions } from '../db/types';
 import { sendHints } from '../live/hints';
 import type { Settings } from '../settings';
 
@@ -59,6 +59,7 @@ export function reader(services: Services): Reader {
 export async function inTransaction<Result>(
   services: Services,
   work: (writer: Writer) => Promise<Result>,
+  options?: WriteOptions,
 ): Promise<Result> {
   let followUps: (() => void)[] = [];
   const result = await services.database.transact((db) => {
@@ -72,7 +73,7 @@ export async function inTransaction<Result>(
       afterCommit,
       hint: (userIds, ...topics) => afterCommit(() => sendHints(services.database.bus, [...userIds], topics)),
     });
-  });
+  }, options);
   for (const action of followUps) action();
   return result;
 }

@@ -9,6 +9,7 @@ import {
   type RouteSchemas,
 } from '@social-plans/core/contract';
 import type { FastifyRequest } from 'fastify';
+import type { WriteOptions } from '../db/types';
 import {
   inTransaction,
   reader,
@@ -21,6 +22,7 @@ import type { RateLimit } from './rateLimits';
 import { once } from './receipts';
 import { Refusal } from './refusals';
 import { digest } from './secrets';
+import { requireSession } from './sessions';
 
 const NO_ANSWER = '{}';
 
@@ -103,13 +105,14 @@ export function read<R extends Route, Subject>(
 /** A route whose access check, work and receipt are one transaction. */
 export function write<R extends Route, Subject, Prepared = undefined>(
   route: R,
-  handler: Guarded<R, WriteContext, Subject> & {
-    /** For answers that hold a token or a link, which must not be stored. */
-    keepsNoReceipt?: boolean;
-    /** Slow work, such as hashing or decoding a photo, which must stay outside the transaction. */
-    prepare?(ctx: ReadContext, request: FastifyRequest & Input<R>): Promise<Prepared>;
-    run(ctx: WriteContext, subject: Subject, input: Input<R>, prepared: Prepared): Promise<Answer<R>>;
-  },
+  handler: Guarded<R, WriteContext, Subject> &
+    WriteOptions & {
+      /** For answers that hold a token or a link, which must not be stored. */
+      keepsNoReceipt?: boolean;
+      /** Slow work, such as hashing or decoding a photo, which must stay outside the transaction. */
+      prepare?(ctx: ReadContext, request: FastifyRequest & Input<R>): Promise<Prepared>;
+      run(ctx: WriteContext, subject: Subject, input: Input<R>, prepared: Prepared): Promise<Answer<R>>;
+    },
 ): Handler {
   return {
     ...guarded(route, handler),
@@ -119,26 +122,31 @@ export function write<R extends Route, Subject, Prepared = undefined>(
       const prepared = (await handler.prepare?.({ ...reader(services), me }, input)) as Prepared;
       const key = request.headers['idempotency-key'];
 
-      return inTransaction(services, (writer) => {
-        const ctx = { ...writer, me };
-        const perform = async (): Promise<string> =>
-          serialize(route, await handler.run(ctx, await handler.access(ctx, input), input, prepared));
-        if (key === undefined || handler.keepsNoReceipt) return perform();
+      return inTransaction(
+        services,
+        async (writer) => {
+          const ctx = { ...writer, me };
+          await requireSession(ctx);
+          const perform = async (): Promise<string> =>
+            serialize(route, await handler.run(ctx, await handler.access(ctx, input), input, prepared));
+          if (key === undefined || handler.keepsNoReceipt) return perform();
 
-        return once(ctx, {
-          key: String(key),
-          requestHash: digest(JSON.stringify([route, input.params, input.body])),
-          perform,
-          async recheck(answer) {
-            if (answer === NO_ANSWER) return;
-            try {
-              await handler.access({ ...ctx, writing: false }, input);
-            } catch (error) {
-              if (!(error instanceof Refusal && error.status === 403)) throw error;
-            }
-          },
-        });
-      });
+          return once(ctx, {
+            key: String(key),
+            requestHash: digest(JSON.stringify([route, input.params, input.body])),
+            perform,
+            async recheck(answer) {
+              if (answer === NO_ANSWER) return;
+              try {
+                await handler.access({ ...ctx, writing: false }, input);
+              } catch (error) {
+                if (!(error instanceof Refusal && error.status === 403)) throw error;
+              }
+            },
+          });
+        },
+        handler,
+      );
     },
   };
 }

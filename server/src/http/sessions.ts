@@ -4,7 +4,8 @@ import { DAY, HOUR, SESSION_IDLE_DAYS } from '@social-plans/core';
 import type { SessionAnswer } from '@social-plans/core/contract';
 import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/tables';
-import { inTransaction, type Services, type Viewer, type Writer } from './context';
+import { inTransaction, type Services, type Viewer, type WriteContext, type Writer } from './context';
+import { signedOut } from './refusals';
 import { digest } from './secrets';
 
 /** The bus channel that tells every process to close the sockets of a user's ended sessions. */
@@ -41,6 +42,12 @@ export async function findViewer(services: Services, token: string | undefined):
     ).catch(() => undefined);
   }
   return { id: session.id, kind: session.kind, tokenHash, onlyEventId: session.onlyEventId };
+}
+
+/** The session is found before a request's body is read, and the account may have been deleted since. */
+export async function requireSession({ db, me }: WriteContext): Promise<void> {
+  const [session] = await sessionByHash(db, { tokenHash: me.tokenHash });
+  if (!session || session.kind === 'deleted') throw signedOut();
 }
 
 export async function startSession(
