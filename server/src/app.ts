@@ -31,6 +31,8 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
     // URLs hold link codes, so the log names only the route.
     logger: {
       level: LOG_LEVEL,
+      // Pino's own stream throws when the log's disk is full.
+      stream: process.stdout,
       serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions?.url }) },
     },
   });

@@ -2,8 +2,10 @@ import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { openDatabase } from './db/open';
+import type { Database } from './db/types';
 import { followers } from './followers';
 import type { Services } from './http/context';
+import { drain } from './http/drain';
 import { scheduleJobs } from './jobs';
 import { SetupError, type Settings } from './settings';
 
@@ -33,11 +35,21 @@ function explainListenFailure(error: NodeJS.ErrnoException, { HOST, PORT }: Sett
   }
 }
 
+async function openForServing(settings: Settings): Promise<Database> {
+  if (settings.DATABASE_URL) return openDatabase(settings);
+  const unlock = (await import('./db/folderLock')).lockFolder(settings.DATA_DIR);
+  const database = await openDatabase(settings).catch((error: unknown) => {
+    unlock();
+    throw error;
+  });
+  return { ...database, close: () => database.close().finally(unlock) };
+}
+
 export async function startServer(
   settings: Settings,
   clock: () => number = Date.now,
 ): Promise<RunningServer> {
-  const database = await openDatabase(settings);
+  const database = await openForServing(settings);
   const services: Services = {
     database,
     settings,
@@ -54,15 +66,17 @@ export async function startServer(
   // Ctrl-C can arrive twice: from the terminal, and passed on by npm.
   let stopping: Promise<void> | undefined;
   const stop = (): Promise<void> =>
-    (stopping ??= Promise.all([app.close(), stopJobs()]).then(() => database.close()));
+    (stopping ??= Promise.all([drain(app), stopJobs()]).then(() => database.close()));
   return { url, app, services, stop };
 }
 
 /** Starts the server for a command: prints its address, and stops it on Ctrl-C. */
 export async function serveUntilStopped(settings: Settings): Promise<RunningServer> {
   const server = await startServer(settings);
-  console.log(`Social Plans is running at ${server.services.publicUrl()}/app`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop());
+  // A log that cannot be written, as on a full disk, must not end the server.
+  process.stdout.on('error', () => undefined);
+  console.log(`Social Plans is running at ${server.services.publicUrl()}/app`);
   return server;
 }
 

@@ -6,6 +6,7 @@ import type { Tables } from './tables';
 import type { Database, Db } from './types';
 
 const MOST_WRITES_PER_COMMIT = 128;
+const LOG_BYTES_KEPT = 16 * 2 ** 20;
 
 interface WaitingWrite {
   work: (tx: Db) => Promise<unknown>;
@@ -17,6 +18,10 @@ export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
+  // On macOS a plain fsync leaves the data in the drive's cache.
+  sqlite.pragma('fullfsync = ON');
+  // The log grows while a backup reads, and would otherwise keep that size.
+  sqlite.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`);
   sqlite.pragma('foreign_keys = ON');
   // A deleted account must not linger in the file's free pages.
   sqlite.pragma('secure_delete = ON');
@@ -67,15 +72,20 @@ export function openSqlite(file: string): Database {
       .catch((error: unknown) => writes.forEach(({ reject }) => reject(error)));
   }
 
+  let lastWrite: Promise<unknown> | undefined;
   return {
     db,
     bus: localBus(),
     transact: <Result>(work: (tx: Db) => Promise<Result>) =>
-      new Promise<Result>((resolve, reject) => {
+      (lastWrite = new Promise<Result>((resolve, reject) => {
         if (waiting.push({ work, resolve: resolve as WaitingWrite['resolve'], reject }) === 1) {
           setImmediate(commitWaiting);
         }
-      }),
-    close: () => db.destroy(),
+      })),
+    async close() {
+      // Kysely would close the file in the middle of a commit.
+      await Promise.allSettled([lastWrite]);
+      await db.destroy();
+    },
   };
 }
