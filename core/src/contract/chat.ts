@@ -37,6 +37,7 @@ export const clientFrame = z.discriminatedUnion(
       groupId: id,
       text: text(messageRule).default(''),
       id: id.optional(),
+      imageStorageId: id.nullish(),
     }),
   ],
   'A frame is a JSON object whose type is join or send',

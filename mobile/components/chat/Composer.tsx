@@ -2,6 +2,7 @@ import { messageRule } from '@social-plans/core/chat';
 import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { submitOnEnter } from '@/components/listEntry/submitOnEnter';
+import { usePhotoUpload } from '@/components/photos/usePhotoUpload';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Field } from '@/components/ui/Field';
 import { Footer } from '@/components/ui/Footer';
@@ -14,6 +15,7 @@ import { draftFor } from '@/store/chat/drafts';
 import type { Run } from '@/store/chat/runs';
 import { useAppSelector } from '@/store/hooks';
 import { newId } from '@/utils/newId';
+import { AttachedPhoto } from './AttachedPhoto';
 
 const LINE_HEIGHT = 22;
 const MOST_LINES = 5;
@@ -40,8 +42,10 @@ export function Composer({ groupId, messages, onSend }: Props): ReactNode {
   const { offline, socketOpen } = useAppSelector(({ connection }) => connection);
   const field = useRef<TextInput>(null);
   useEffect(() => draft.reconcile(messages), [draft, messages]);
+  const upload = usePhotoUpload(({ storageId }) => draft.edit({ imageStorageId: storageId }));
   const connected = socketOpen && !offline;
-  const canSend = connected && !sending && Boolean(text.trim() || imageStorageId);
+  const ready = connected && !sending && upload.progress === null;
+  const canSend = ready && Boolean(text.trim() || imageStorageId);
 
   function send(): void {
     if (!canSend) return;
@@ -58,7 +62,25 @@ export function Composer({ groupId, messages, onSend }: Props): ReactNode {
           {offline ? "You're offline. You can send again once you're connected." : 'Connecting…'}
         </Txt>
       )}
+      {upload.progress !== null && (
+        <Txt role="status" variant="meta" tone="muted">
+          Uploading the photo… {Math.round(upload.progress * 100)}%
+        </Txt>
+      )}
+      {imageStorageId && (
+        <AttachedPhoto
+          storageId={imageStorageId}
+          onRemove={() => draft.edit({ imageStorageId: undefined })}
+        />
+      )}
       <Inline style={styles.line}>
+        <IconDisc
+          icon="image-outline"
+          label="Attach a photo"
+          ground="field"
+          disabled={!ready}
+          onPress={upload.choose}
+        />
         <View style={styles.grow}>
           <Field
             bare

@@ -11,6 +11,7 @@ import { usePending } from '@/hooks/usePending';
 import { removeMessage } from '@/store/features/chat';
 import { viewerZone } from '@/utils/viewerZone';
 import { senderName } from './chatWords';
+import { MessagePhoto } from './MessagePhoto';
 
 const FACE = 32;
 
@@ -21,7 +22,7 @@ interface Props {
 }
 
 export function MessageBubble({ message, opensTurn, onChoose }: Props): ReactNode {
-  const { id, sender, text, deleted } = message;
+  const { id, sender, text, imageStorageId, deleted } = message;
   const meId = useMe().id;
   const mine = sender.userId === meId;
   const deleting = usePending(removeMessage, (input) => input.id === id);
@@ -42,6 +43,7 @@ export function MessageBubble({ message, opensTurn, onChoose }: Props): ReactNod
           </View>
         ) : (
           <>
+            {imageStorageId && <MessagePhoto storageId={imageStorageId} sender={sender} />}
             <Tap
               aria-label={`${senderName(message, meId)}, ${time}: ${text || 'Photo'}`}
               onPress={() => onChoose(message)}
