@@ -51,6 +51,11 @@ test('a guest adds a batch with a bad file in it and one more offline, and the h
   await expect(guest.getByText('not added')).toBeHidden();
   await picture(guest, 'photos-grid');
 
+  await host.getByRole('tab', { name: 'Info' }).click();
+  const cover = host.getByRole('button', { name: 'See the photos' });
+  await drawnWidth(cover.locator('img')).toBe(1536);
+  await picture(host, 'photos-cover');
+  await cover.click();
   await tiles(host).nth(2).click();
   await host.getByRole('button', { name: 'Next photo' }).click();
   await drawnWidth(host.getByRole('dialog').getByAltText('Added by Sam')).toBe(1536);
