@@ -67,7 +67,12 @@ export function NewPlanForm(): ReactNode {
         onChange={setGroupId}
         ifPublic="Anyone can join this group, and then sees this plan and its place."
       />
-      <SlotDrafts slots={slots} onChange={setSlots} />
+      <SlotDrafts
+        slots={slots}
+        inviteeIds={invitees.map((invitee) => invitee.userId)}
+        groupId={groupId ?? undefined}
+        onChange={setSlots}
+      />
       <Field label="Place (optional)" {...form.field('placeName')} />
     </FormPage>
   );

@@ -27,13 +27,13 @@ import { SlotSheet } from './SlotSheet';
 
 interface Props {
   slots: Span[];
-  inviteeIds?: string[];
+  inviteeIds: string[];
   groupId?: string;
   onChange(slots: Span[]): void;
 }
 
 /** A new plan's times: one tap on a day proposes it, and each can then get hours of its own. */
-export function SlotDrafts({ slots, inviteeIds = [], groupId, onChange }: Props): ReactNode {
+export function SlotDrafts({ slots, inviteeIds, groupId, onChange }: Props): ReactNode {
   const now = useNow();
   const [hours, setHours] = useState<Hours>(USUAL_DAY_PART);
   const [editing, setEditing] = useState<{ slot: Span | null } | null>(null);

@@ -1,23 +1,15 @@
 import type { BusySharing, ParsedBody } from '@social-plans/core/contract';
 import { userById } from '../accounts/users';
 import { precompiled } from '../db/precompiled';
-import { friendIdsOf } from '../friends/queries';
+import { friendIdsOf, friendsQuery } from '../friends/queries';
 import type { ReadContext, Reader, WriteContext, Writer } from '../http/context';
 import { notFound } from '../http/refusals';
 
 const sharers = precompiled((db, { viewerId }: { viewerId: string }) => {
-  const friendships = db.selectFrom('friendships').where('status', '=', 'accepted');
   const sharingFriends = db
     .selectFrom('busyForFriends')
     .select('userId')
-    .where(
-      'userId',
-      'in',
-      friendships
-        .select('addresseeId as id')
-        .where('requesterId', '=', viewerId)
-        .unionAll(friendships.select('requesterId as id').where('addresseeId', '=', viewerId)),
-    );
+    .where('userId', 'in', friendsQuery(db, viewerId));
   return db
     .selectFrom('circleMembers')
     .innerJoin('busyForCircles', 'busyForCircles.circleId', 'circleMembers.circleId')
