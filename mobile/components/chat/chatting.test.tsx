@@ -19,8 +19,8 @@ test('an open chat is read, shows what arrives, and keeps a message until it is 
   await waitFor(() => expect(screen.getByLabelText('Send')).toBeEnabled());
   fireEvent.press(screen.getByLabelText('Send'));
   fireEvent.changeText(field, 'Count me in and Jo');
-  await mayas.hears('Count me in');
-  await mayas.say(group, 'Great');
+  await waitFor(() => expect(mayas.texts()).toContain('Count me in'));
+  void mayas.say(group, 'Great');
   expect(await screen.findByText('Great')).toBeOnTheScreen();
   expect(field).toHaveDisplayValue('and Jo');
   mayas.socket.close();
