@@ -1,11 +1,8 @@
-import type { Answer } from '@social-plans/core/contract';
 import type { Caller } from '../api';
 import type { Cast } from './cast';
 
-/** For the camping trip, which must exist. Theo owes something, and Lena has paid her part of the pitch. */
-export async function campingCosts({ theo, sam, alex, lena }: Cast): Promise<void> {
-  const { events } = await sam.call<Answer<'GET /events'>>('GET /events');
-  const { id } = events.find(({ title }) => title === 'Lake camping')!;
+/** Theo owes something, and Lena has paid her part of the pitch. */
+export async function campingCosts({ theo, sam, alex, lena }: Cast, id: string): Promise<void> {
   const participantIds = [theo, sam, alex, lena].map((camper) => camper.id);
   const bills: [payer: Caller, amountCents: number, note: string][] = [
     [sam, 9600, 'Pitch for two nights'],

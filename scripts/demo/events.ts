@@ -74,7 +74,7 @@ export async function gardenPotluck(url: string, cast: Cast): Promise<string> {
   return link.url;
 }
 
-export async function lakeCamping({ theo, maya, sam, alex, lena }: Cast): Promise<void> {
+export async function lakeCamping({ theo, maya, sam, alex, lena }: Cast): Promise<string> {
   const friday = daysToSaturday() + 20;
   const id = await invite(sam, [theo, maya, alex, lena], {
     title: 'Lake camping',
@@ -91,4 +91,5 @@ export async function lakeCamping({ theo, maya, sam, alex, lena }: Cast): Promis
     { section: 'Kitchen', label: 'Coffee', claims: [[lena, 1]] },
     { section: 'Kitchen', label: 'Water', perPerson: 4, unit: 'litres' },
   ]);
+  return id;
 }
