@@ -64,7 +64,10 @@ export function httpTransport(serverUrl: string): Transport {
         headers: {
           ...(body !== undefined && { 'content-type': 'application/json' }),
           ...(token && { authorization: `Bearer ${token}` }),
-          ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+          ...(idempotencyKey && {
+            'idempotency-key': idempotencyKey,
+            'idempotency-sent-at': String(Date.now()),
+          }),
         },
       });
       // Our server marks every answer. A hotel's login page can answer 200 to anything.

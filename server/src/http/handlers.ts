@@ -18,6 +18,7 @@ import {
   type Viewer,
   type WriteContext,
 } from './context';
+import { dependsOnState, noteRefusal, refuseLateCopy, sentAtOf, type Receipt } from './lateCopies';
 import type { RateLimit } from './rateLimits';
 import { once } from './receipts';
 import { Refusal } from './refusals';
@@ -122,31 +123,49 @@ export function write<R extends Route, Subject, Prepared = undefined>(
       const prepared = (await handler.prepare?.({ ...reader(services), me }, input)) as Prepared;
       const key = request.headers['idempotency-key'];
 
-      return inTransaction(
-        services,
-        async (writer) => {
-          const ctx = { ...writer, me };
-          await requireSession(ctx);
-          const perform = async (): Promise<string> =>
-            serialize(route, await handler.run(ctx, await handler.access(ctx, input), input, prepared));
-          if (key === undefined || handler.keepsNoReceipt) return perform();
+      const perform = async (ctx: WriteContext): Promise<string> =>
+        serialize(route, await handler.run(ctx, await handler.access(ctx, input), input, prepared));
+      const asMe = <Result>(work: (ctx: WriteContext) => Promise<Result>): Promise<Result> =>
+        inTransaction(
+          services,
+          async (writer) => {
+            const ctx = { ...writer, me };
+            await requireSession(ctx);
+            return work(ctx);
+          },
+          handler,
+        );
+      if (key === undefined || handler.keepsNoReceipt) return asMe(perform);
 
-          return once(ctx, {
-            key: String(key),
-            requestHash: digest(JSON.stringify([route, input.params, input.body])),
-            perform,
-            async recheck(answer) {
-              if (answer === NO_ANSWER) return;
-              try {
-                await handler.access({ ...ctx, writing: false }, input);
-              } catch (error) {
-                if (!(error instanceof Refusal && error.status === 403)) throw error;
-              }
-            },
-          });
+      const sentAt = sentAtOf(request.headers);
+      const receipt = (ctx: WriteContext): Receipt => ({
+        key: String(key),
+        requestHash: digest(JSON.stringify([route, input.params, input.body])),
+        async recheck(answer) {
+          if (answer === NO_ANSWER) return;
+          try {
+            await handler.access({ ...ctx, writing: false }, input);
+          } catch (error) {
+            if (!(error instanceof Refusal && error.status === 403)) throw error;
+          }
         },
-        handler,
-      );
+      });
+      try {
+        return await asMe((ctx) =>
+          once(ctx, {
+            ...receipt(ctx),
+            async perform() {
+              if (sentAt !== undefined) await refuseLateCopy(ctx, String(key), sentAt);
+              return perform(ctx);
+            },
+          }),
+        );
+      } catch (error) {
+        if (sentAt === undefined || !dependsOnState(error)) throw error;
+        const answer = await asMe((ctx) => noteRefusal(ctx, receipt(ctx), sentAt));
+        if (answer === undefined) throw error;
+        return answer;
+      }
     },
   };
 }
