@@ -12,6 +12,8 @@ export function topicsOverlap(a: Topic, b: Topic): boolean {
 /** The socket's subprotocol. Browsers cannot set headers, so they offer their token as a second one. */
 export const SOCKET_PROTOCOL = 'social-plans';
 export const SOCKET_SIGNED_OUT = 4401;
+/** How often the server sends a frame, by which the app tells a quiet socket from a dead one. */
+export const SOCKET_HEARTBEAT_MS = 30_000;
 
 /** A header on every API answer, by which the app tells our server from whatever else answers in its place. */
 export const SERVER_MARK = 'x-social-plans';

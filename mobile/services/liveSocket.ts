@@ -1,4 +1,7 @@
+import { SOCKET_HEARTBEAT_MS } from '@social-plans/core';
 import { backoff } from '@/utils/backoff';
+
+const LONGEST_SILENCE_MS = 2.5 * SOCKET_HEARTBEAT_MS;
 
 export interface SocketFrame {
   type: string;
@@ -22,9 +25,23 @@ interface Listeners {
 /** A socket that keeps coming back. */
 export function liveSocket(open: () => WebSocket, { onOpen, onClose, onFrame }: Listeners): LiveSocket {
   let socket: WebSocket | undefined;
+  let silence: ReturnType<typeof setTimeout> | undefined;
   const retry = backoff(connect);
 
+  /** A router that forgets the connection tells neither end. */
+  function expectFrame(): void {
+    clearTimeout(silence);
+    silence = setTimeout(reconnect, LONGEST_SILENCE_MS);
+  }
+
+  function reconnect(): void {
+    retry.reset();
+    onClose();
+    connect();
+  }
+
   function hangUp(): void {
+    clearTimeout(silence);
     if (!socket) return;
     socket.onopen = socket.onclose = socket.onmessage = null;
     socket.close();
@@ -33,11 +50,15 @@ export function liveSocket(open: () => WebSocket, { onOpen, onClose, onFrame }: 
   function connect(): void {
     hangUp();
     socket = open();
+    expectFrame();
     socket.onopen = () => {
       retry.reset();
       onOpen();
     };
-    socket.onmessage = ({ data }) => onFrame(JSON.parse(data));
+    socket.onmessage = ({ data }) => {
+      expectFrame();
+      onFrame(JSON.parse(data));
+    };
     // Every error is followed by a close.
     socket.onerror = () => undefined;
     socket.onclose = () => {
@@ -53,11 +74,7 @@ export function liveSocket(open: () => WebSocket, { onOpen, onClose, onFrame }: 
       socket.send(JSON.stringify(frame));
       return true;
     },
-    reconnect() {
-      retry.reset();
-      onClose();
-      connect();
-    },
+    reconnect,
     close() {
       retry.reset();
       hangUp();

@@ -1,5 +1,5 @@
 import fastifyWebsocket from '@fastify/websocket';
-import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Topic } from '@social-plans/core';
+import { SOCKET_HEARTBEAT_MS, SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Topic } from '@social-plans/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { BUS_GAP } from '../db/types';
 import type { Services, Viewer } from '../http/context';
@@ -12,7 +12,6 @@ import { frameReader } from './incoming';
 // The longest message fits in any script, also decomposed and written in \u escapes.
 const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_SOCKETS_PER_USER = 20;
-const HEARTBEAT_MS = 30_000;
 
 function socketToken({ headers }: FastifyRequest): string | undefined {
   return bearerToken(headers) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
@@ -61,8 +60,10 @@ export async function serveSockets(app: FastifyInstance, services: Services): Pr
       if (!connection.answeredPing) connection.socket.terminate();
       connection.answeredPing = false;
       connection.socket.ping();
+      // Apps are not shown pings.
+      sendFrame(connection, { type: 'changed', topics: [] });
     }
-  }, HEARTBEAT_MS).unref();
+  }, SOCKET_HEARTBEAT_MS).unref();
   app.addHook('onClose', async () => clearInterval(heartbeat));
 
   await app.register(fastifyWebsocket, {
