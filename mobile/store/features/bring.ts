@@ -1,5 +1,5 @@
 export * from './bringClaims';
 export type * from './bringInputs';
 export * from './bringItems';
-export { newEventPatches, rsvpPatches } from './bringPatches';
+export { listAsSeen, newEventPatches, rsvpPatches } from './bringPatches';
 export * from './bringReads';

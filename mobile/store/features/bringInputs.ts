@@ -71,4 +71,11 @@ export interface RsvpEffect {
   value: RsvpValue;
   /** With this answer counted. Left out, per-person needs wait for the server. */
   headcount?: number;
+  list?: ListAsSeen;
+}
+
+/** What an answer needs of the bring list, as it stood when the answer was given. */
+export interface ListAsSeen {
+  version: number;
+  everyonesOwn: BringItem[];
 }

@@ -3,7 +3,7 @@ import { isInBag } from '@social-plans/core/bring/bag';
 import { inListOrder } from '@social-plans/core/bring/order';
 import type { BringItem, BringList } from '@social-plans/core/contract';
 import { patch, seed, type Patch } from '../definitions';
-import type { BagEvent, OnItem, RsvpEffect } from './bringInputs';
+import type { BagEvent, ListAsSeen, OnItem, RsvpEffect } from './bringInputs';
 import { bagRead, bringListRead } from './bringReads';
 
 export const listTopics = ({ eventId }: { eventId: string }): Topic[] => [`bring:${eventId}`];
@@ -108,22 +108,36 @@ export function withoutItems(
   return [onList(eventId, remove), onBag(eventId, meId, remove)];
 }
 
+export function listAsSeen(list: BringList | undefined): ListAsSeen | undefined {
+  return list && { version: list.version, everyonesOwn: list.items.filter((item) => item.everyonesOwn) };
+}
+
 /** What an RSVP does to the list and the bag. */
-export function rsvpPatches({ eventId, userId, value, headcount }: RsvpEffect, meId: string): Patch[] {
+export function rsvpPatches(
+  { eventId, userId, value, headcount, list: seen }: RsvpEffect,
+  meId: string,
+): Patch[] {
   const isTheirs = (part: { userId: string }): boolean => part.userId === userId;
-  function follow(item: BringItem): void {
+  function follow(item: BringItem, people?: number): void {
     if (value === 'declined') [item.claims, item.asks].forEach((parts) => removeWhere(parts, isTheirs));
     for (const claim of item.claims.filter(isTheirs)) claim.unsure = value === 'maybe';
-    recount(item, headcount);
+    recount(item, people);
   }
   return [
     onList(eventId, (list) => {
-      list.headcount = headcount ?? list.headcount;
-      list.items.forEach(follow);
+      // A later list may count this answer already, and other people's too.
+      if (!seen || list.version === seen.version) list.headcount = headcount ?? list.headcount;
+      for (const item of list.items) follow(item, list.headcount);
     }),
     onBag(eventId, meId, (event) => {
-      if (userId === meId) event.myRsvp = value;
-      event.items.forEach(follow);
+      if (userId === meId) {
+        if (event.myRsvp !== 'going') {
+          const heldIds = new Set(event.items.map(({ id }) => id));
+          event.items.push(...(seen?.everyonesOwn ?? []).filter(({ id }) => !heldIds.has(id)).map(copyOf));
+        }
+        event.myRsvp = value;
+      }
+      for (const item of event.items) follow(item);
     }),
   ];
 }

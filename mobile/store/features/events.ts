@@ -1,7 +1,7 @@
 import { headcountOf, toMillis, type Span, type Topic } from '@social-plans/core';
 import type { Body, EventDetail, EventSummary, Guest, Person } from '@social-plans/core/contract';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
-import { bagRead, bringListRead, newEventPatches, rsvpPatches } from './bring';
+import { bagRead, bringListRead, newEventPatches, rsvpPatches, type ListAsSeen } from './bring';
 import { calendarRead, putOnCalendar, takeOffCalendar } from './calendar';
 import { seedCosts } from './costs';
 
@@ -168,12 +168,12 @@ export type RsvpChange = Body<'POST /events/:id/rsvp'>;
 /** `headcount` is the one that results, since the list and Home don't hold the guests to count it from. */
 export const answerEvent = defineWrite('POST /events/:id/rsvp', {
   name: 'event.answer',
-  request: ({ id, change }: AboutEvent & { change: RsvpChange; headcount: number }) => ({
+  request: ({ id, change }: AboutEvent & { change: RsvpChange; headcount: number; list?: ListAsSeen }) => ({
     params: { id },
     body: change,
   }),
   describe: ({ title, change }) => `${change.userId ? "A guest's" : 'Your'} answer to ${title}`,
-  apply({ id, headcount, change: { value, userId: actedFor, ...extras } }, { meId }) {
+  apply({ id, headcount, list, change: { value, userId: actedFor, ...extras } }, { meId }) {
     const userId = actedFor ?? meId;
     const isMine = userId === meId;
     return [
@@ -189,7 +189,7 @@ export const answerEvent = defineWrite('POST /events/:id/rsvp', {
         if (isMine && value === 'declined') summary.bring.mine = [];
       }),
       ...(isMine && value === 'declined' ? [takeOffCalendar(id)] : []),
-      ...rsvpPatches({ eventId: id, userId, value, headcount }, meId),
+      ...rsvpPatches({ eventId: id, userId, value, headcount, list }, meId),
     ];
   },
   stale: (input) => [...eventTopics(input.id), ...(input.change.diets ? ['diets'] : [])],
