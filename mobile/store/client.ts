@@ -5,6 +5,8 @@ import { liveSocket, type LiveSocket, type SocketFrame } from '@/services/liveSo
 import type { RouteInput, Submit } from './definitions';
 import type { Device, PhotoRequest } from './device';
 import './features';
+import { inheritingStorage } from './inheritingStorage';
+import { currentJoinAttempt, forgetJoinAttempt } from './joinAttempt';
 import { openOutbox, type Outbox, type OutboxNews } from './outbox';
 import { openReads, type Reads } from './reads';
 import { offlineChanged, socketChanged } from './slices/connection';
@@ -12,13 +14,15 @@ import { writesRestored } from './slices/outbox';
 import { serverApi } from './slices/server';
 import { sessionChanged } from './slices/session';
 import { photosRestored } from './slices/uploads';
+import { spillingStorage } from './spillingStorage';
 import { makeStore, type AppStore } from './store';
-import { forgetOtherUsersReads } from './storedReads';
+import { forgetStoredReads } from './storedReads';
 import { openUploads, type UploadNews, type Uploads } from './uploads';
 
 interface Credentials {
   token: string;
   userId: string;
+  formerGuestIds?: string[];
 }
 
 /** What belongs to one session, or to being signed out. */
@@ -42,6 +46,10 @@ export interface Client {
   signIn(answer: SessionAnswer): Promise<void>;
   /** Ends the session and wipes its user's data from the device, unsent writes included. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server and, if that worked, wipes its data from the device. */
+  deleteAccount(): Promise<Outcome<unknown>>;
+  /** For `POST /auth/guest`: the same after a reload, until someone has signed in. */
+  joinAttempt(): Promise<string>;
   /** Queues a write. The promise settles when the server has answered, which offline can be days later. */
   submit: Submit;
   /** A request that cannot go on without the server's answer. */
@@ -53,7 +61,8 @@ export interface Client {
   listen(listener: (news: ClientNews) => void): () => void;
 }
 
-export function createClient(device: Device): Client {
+export function createClient(platform: Device): Client {
+  const device = { ...platform, storage: spillingStorage(platform.storage) };
   const store = makeStore({ fetchRead: (address) => running.reads.fetchRead(address) });
   const listeners = new Set<(news: ClientNews) => void>();
   const announce = (news: ClientNews): void => listeners.forEach((listener) => listener(news));
@@ -93,7 +102,9 @@ export function createClient(device: Device): Client {
       if (running.send === send && !outcome.ok && outcome.failure.status === 401) void leave(credentials);
       return outcome;
     };
-    const parts = { store, device, send, sendPhoto, reads, userId: credentials.userId, announce };
+    const { userId, formerGuestIds } = credentials;
+    const storage = inheritingStorage(device.storage, userId, formerGuestIds);
+    const parts = { store, device: { ...device, storage }, send, sendPhoto, reads, userId, announce };
     return { credentials, send, reads, outbox: openOutbox(parts), uploads: openUploads(parts) };
   }
 
@@ -126,11 +137,12 @@ export function createClient(device: Device): Client {
     halt();
     const turn = switches;
     const next = assemble(credentials);
-    const restores = await Promise.all([
-      next.reads.restore(),
-      next.outbox?.restore(),
-      next.uploads?.restore(),
-    ]);
+    let restores, shown;
+    // The old session's screens are still up, and a write made on them now may belong to the new one.
+    do {
+      shown = store.getState().outbox;
+      restores = await Promise.all([next.reads.restore(), next.outbox?.restore(), next.uploads?.restore()]);
+    } while (turn === switches && shown !== store.getState().outbox);
     if (turn !== switches) return;
     running = next;
     store.dispatch(serverApi.util.resetApiState());
@@ -150,6 +162,20 @@ export function createClient(device: Device): Client {
     if ((await device.secret.get())?.includes(credentials.token)) await device.secret.remove();
   }
 
+  /** Without room for it, the session lasts until the app is closed. */
+  async function remember(credentials: Credentials): Promise<void> {
+    const put = (): Promise<void> => device.secret.set(JSON.stringify(credentials));
+    await put()
+      .catch(() => forgetStoredReads(device.storage).then(put))
+      .catch(() => announce({ type: 'storageFull' }));
+  }
+
+  async function wipe({ credentials, reads, outbox, uploads }: Running): Promise<void> {
+    halt();
+    await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
+    await leave(credentials!);
+  }
+
   return {
     store,
     current: () => running,
@@ -167,21 +193,29 @@ export function createClient(device: Device): Client {
       stopWaking?.();
       halt();
     },
-    async signIn({ token, user }) {
-      const credentials = { token, userId: user.id };
+    async signIn({ token, user, formerGuestIds }) {
+      const credentials = { token, userId: user.id, formerGuestIds };
       halt();
-      await forgetOtherUsersReads(device.storage, user.id);
-      await device.secret.set(JSON.stringify(credentials));
+      await forgetStoredReads(device.storage, user.id);
+      await remember(credentials);
+      await forgetJoinAttempt(device.storage);
       await switchTo(credentials);
     },
     async signOut() {
-      const { credentials, reads, outbox, uploads } = running;
+      const { credentials } = running;
       if (!credentials) return;
-      halt();
+      const wiped = wipe(running);
       void device.transport({ ...addressOf('DELETE /session'), token: credentials.token });
-      await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
-      await leave(credentials);
+      await wiped;
     },
+    async deleteAccount() {
+      // The closed socket can end the session before the answer arrives.
+      const session = running;
+      const outcome = await session.send(addressOf('DELETE /me'));
+      if (outcome.ok) await wipe(session);
+      return outcome;
+    },
+    joinAttempt: () => currentJoinAttempt(device),
     submit: async (definition, input) =>
       running.outbox?.submit(definition, input) ?? { ok: false, failure: UNREACHABLE },
     async call(route, { params, query, body }, stale = []) {

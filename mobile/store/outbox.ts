@@ -110,10 +110,8 @@ export function openOutbox({ store, device, send, reads, userId, announce }: Par
     const settledElsewhere =
       (await onDisk.get(write.id)) && (await storage.getItem(prefix + write.id)) === null;
     if (closed) return false;
-    if (settledElsewhere) {
-      await drop(write.id, reads.confirm([], stale));
-      return true;
-    }
+    const settled = (): Promise<boolean> => drop(write.id, reads.confirm([], stale)).then(() => true);
+    if (settledElsewhere) return settled();
 
     const outcome = await send({ ...write.request, idempotencyKey: write.id });
     if (closed) return false;
@@ -127,6 +125,8 @@ export function openOutbox({ store, device, send, reads, userId, announce }: Par
     }
 
     const { failure } = outcome;
+    // It was saved while its author was a link guest, and has since been reworded with their account's id.
+    if (failure.code === 'key_reused') return settled();
     const keepsFailing = failure.status === 500 && ++serverErrors >= TRIES_ON_SERVER_ERROR;
     if (failure.status === 401 || (isPassing(failure) && !keepsFailing)) return false;
     const refused = refuse(write, failure);

@@ -19,11 +19,11 @@ export interface StoredReads {
   clear(): Promise<void>;
 }
 
-export async function forgetOtherUsersReads(storage: KeyValueStorage, userId: string): Promise<void> {
+export async function forgetStoredReads(storage: KeyValueStorage, exceptUserId?: string): Promise<void> {
   const keys = await storedKeys(storage, PREFIX);
   await removeKeys(
     storage,
-    keys.filter((key) => !key.startsWith(`${PREFIX}${userId}:`)),
+    keys.filter((key) => !exceptUserId || !key.startsWith(`${PREFIX}${exceptUserId}:`)),
   );
 }
 

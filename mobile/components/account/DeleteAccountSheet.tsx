@@ -1,28 +1,29 @@
 import { DELETED_USER_NAME } from '@social-plans/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/Txt';
-import { useCall } from '@/hooks/useCall';
 import { useClient } from '@/hooks/useClient';
+import type { Failure } from '@/services/http';
 import { useAppSelector } from '@/store/hooks';
 
 export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode {
   const client = useClient();
   const offline = useAppSelector(({ connection }) => connection.offline);
-  const { call, busy, failure } = useCall();
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
 
   async function erase(): Promise<void> {
-    const { reads, outbox, uploads } = client.current();
-    if (!(await call('DELETE /me', {})).ok) return;
+    setBusy(true);
+    setFailure(null);
+    const outcome = await client.deleteAccount();
+    setBusy(false);
+    if (!outcome.ok) return setFailure(outcome.failure);
     router.dismissTo('/');
-    await client.signOut();
-    // The closed socket can end the session before the answer arrives, and signing out then wipes nothing.
-    await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
     toast('Your account is deleted');
   }
 

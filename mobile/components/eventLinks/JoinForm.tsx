@@ -9,7 +9,6 @@ import { Txt } from '@/components/ui/Txt';
 import { useClient } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
 import { useOptionalMe } from '@/hooks/useMe';
-import { newId } from '@/utils/newId';
 import { SignInFirst } from './SignInFirst';
 import { useAdmission } from './useAdmission';
 
@@ -20,7 +19,6 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
   const replacesGuest = me !== undefined && joinsAs === null;
   const enter = useAdmission();
   const form = useForm({ displayName: displayNameRule });
-  const [attempt] = useState(newId);
   // It stays set until the event has opened.
   const [sending, setSending] = useState<RsvpValue | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -30,6 +28,7 @@ export function JoinForm({ code, invitation }: { code: string; invitation: Event
     if (!name || sending) return;
     setSending(rsvp);
     setProblem(null);
+    const attempt = joinsAs === null ? await client.joinAttempt() : undefined;
     const outcome = await client.call('POST /auth/guest', { body: { code, rsvp, attempt, ...name } }, [
       'bring',
     ]);

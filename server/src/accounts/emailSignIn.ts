@@ -1,11 +1,10 @@
 import type { ParsedBody, SessionAnswer } from '@social-plans/core/contract';
 import type { FastifyRequest } from 'fastify';
-import { adoptGuestSession } from '../eventLinks/merge';
+import { enterAccount } from '../eventLinks/enterAccount';
 import { inTransaction, type Services, type Viewer } from '../http/context';
 import { publicRoute } from '../http/handlers';
 import { addressOf } from '../http/rateLimits';
 import { conflict, signedOut } from '../http/refusals';
-import { startSession } from '../http/sessions';
 import { hashPassword, passwordMatches } from './passwords';
 import { createUser } from './users';
 
@@ -29,8 +28,7 @@ async function signUp(
       throw conflict('email_taken', 'That address already has an account. Sign in instead.', {
         field: 'email',
       });
-    await adoptGuestSession(ctx, viewer, user.id);
-    return startSession(ctx, user);
+    return enterAccount(ctx, viewer, user);
   });
 }
 
@@ -48,8 +46,7 @@ async function signIn(
   if (!(await passwordMatches(password, account?.hash)))
     throw signedOut("That address and password don't match");
   return inTransaction(services, async (ctx) => {
-    await adoptGuestSession(ctx, viewer, account!.id);
-    return startSession(ctx, account!);
+    return enterAccount(ctx, viewer, account!);
   });
 }
 

@@ -2,13 +2,13 @@ import { HOUR, RESET_LINK_HOURS } from '@social-plans/core';
 import { emailOf } from '../accounts/emailSignIn';
 import { hashPassword } from '../accounts/passwords';
 import { userById } from '../accounts/users';
-import { adoptGuestSession } from '../eventLinks/merge';
+import { enterAccount } from '../eventLinks/enterAccount';
 import { inTransaction, reader, type Reader, type Writer } from '../http/context';
 import { publicRoute, type Handler } from '../http/handlers';
 import { addressOf } from '../http/rateLimits';
 import { conflict, Refusal } from '../http/refusals';
 import { digest, newLinkCode } from '../http/secrets';
-import { endSessions, startSession } from '../http/sessions';
+import { endSessions } from '../http/sessions';
 import { mailResetLink } from './resetMail';
 
 /** Null when no account has the address. Earlier links go on working, so a stranger who asks cannot spoil one. */
@@ -69,8 +69,7 @@ export const passwordReset: Handler[] = [
         await ctx.db.deleteFrom('passwordResets').where('userId', '=', userId).execute();
         await ctx.db.updateTable('passwords').set({ hash }).where('userId', '=', userId).execute();
         await endSessions(ctx, userId);
-        await adoptGuestSession(ctx, viewer, userId);
-        return startSession(ctx, user);
+        return enterAccount(ctx, viewer, user);
       });
     },
   }),

@@ -1,12 +1,11 @@
 import { MINUTE } from '@social-plans/core';
 import { createUser, userById, type User } from '../accounts/users';
-import { adoptGuestSession } from '../eventLinks/merge';
+import { enterAccount } from '../eventLinks/enterAccount';
 import { inTransaction, type Services, type Writer } from '../http/context';
 import { publicRoute, type Handler } from '../http/handlers';
 import type { RateLimit } from '../http/rateLimits';
 import { badInput } from '../http/refusals';
 import { digest, newLinkCode } from '../http/secrets';
-import { startSession } from '../http/sessions';
 import { discover, exchangeCode, notAccepted, verifyIdToken } from './openId';
 import type { Provider } from './providerSettings';
 
@@ -83,8 +82,7 @@ export const socialSignIn: Handler[] = [
       return inTransaction(services, async (ctx) => {
         if (!(await spendNonce(ctx, nonce))) throw notAccepted(provider);
         const user = await accountOf(ctx, identity);
-        await adoptGuestSession(ctx, viewer, user.id);
-        return startSession(ctx, user);
+        return enterAccount(ctx, viewer, user);
       });
     },
   }),
