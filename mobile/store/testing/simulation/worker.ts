@@ -1,0 +1,13 @@
+import { openSimulation } from './story';
+
+// Started by scripts/simulate.ts with a first seed and a count.
+const [first, count] = process.argv.slice(2).map(Number);
+const simulation = await openSimulation();
+for (let seed = first; seed < first + count; seed++) {
+  const report = await simulation
+    .play(seed)
+    .catch(({ stack }) => ({ seed, failures: [stack], trace: [], counts: {} }));
+  await new Promise((resolve) => process.send(report, resolve));
+}
+await simulation.close();
+process.disconnect();
