@@ -2,8 +2,9 @@ function codeOf(error: unknown): string {
   return String((error as { code?: unknown } | null)?.code);
 }
 
-export function isDeadlock(error: unknown): boolean {
-  return codeOf(error) === '40P01';
+/** A deadlock, or a foreign key whose record was deleted after it was read. Another try sees the winner's work. */
+export function isLostRace(error: unknown): boolean {
+  return /^(40P01|23503)$/.test(codeOf(error));
 }
 
 export function isDuplicate(error: unknown): boolean {

@@ -1,12 +1,12 @@
 import { Socket } from 'node:net';
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { isDeadlock, isOutage } from './failures';
+import { isLostRace, isOutage } from './failures';
 import { ABANDONED_MS, postgresBus } from './postgresBus';
 import type { Tables } from './tables';
 import { BUS_GAP, type Database, type Db, type WriteOptions } from './types';
 
-const DEADLOCK_TRIES = 4;
+const MOST_TRIES = 4;
 const CONNECT_MS = 5000;
 // Any number will do, as long as every release uses the same.
 const WRITE_LOCK = 7_440_001;
@@ -58,7 +58,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       } catch (error) {
         // The commit may have gone through, and then its hints will never be sent.
         if (committing && isOutage(error)) bus.publish(BUS_GAP, null);
-        if (tries === DEADLOCK_TRIES || !isDeadlock(error)) throw error;
+        if (tries === MOST_TRIES || !isLostRace(error)) throw error;
       }
     }
   }

@@ -34,7 +34,8 @@ export async function postgresBus(
   let closed = false;
 
   function watched<Result>(answer: Promise<Result>): Promise<Result> {
-    const timer = setTimeout(onSilence, SILENT_MS);
+    // In two steps, so that a process that was itself held up first reads what has arrived.
+    let timer = setTimeout(() => (timer = setTimeout(onSilence, BEAT_MS)), SILENT_MS - BEAT_MS);
     return answer.finally(() => clearTimeout(timer));
   }
 

@@ -20,7 +20,7 @@ export interface WriteOptions {
 export interface Database {
   db: Db;
   bus: Bus;
-  /** Resolves once the work is durable. `work` may run again after a deadlock, and must do only database work. */
+  /** Resolves once the work is durable. `work` may run again after losing a race, and must do only database work. */
   transact<Result>(work: (tx: Db) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   close(): Promise<void>;
 }
