@@ -1,5 +1,5 @@
 import { textRule } from './rules';
-import { fold, searchForm } from './text';
+import { fold, normalized, searchForm } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const SESSION_IDLE_DAYS = 60;
@@ -37,5 +37,5 @@ export const passwordRule = textRule({
   min: MIN_PASSWORD_LENGTH,
   max: 200,
   // Keyboards differ in how they compose accents; nothing else about a password may change.
-  tidy: (typed) => typed.normalize('NFKC'),
+  tidy: (typed) => normalized(typed, 'NFKC'),
 });

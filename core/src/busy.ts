@@ -3,6 +3,7 @@ import { addDays, dayAt, weekendDays } from './timeInput';
 
 /** Blocks added by hand that have not ended yet. */
 export const MAX_BUSY_BLOCKS = 1000;
+export const MAX_BUSY_BLOCKS_WITH_PAST = 20_000;
 
 export const SUGGESTION_DAYS = 14;
 export const MAX_SUGGESTIONS = 3;

@@ -1,6 +1,8 @@
 import { toMillis, type Instant } from './time';
 
 export const MAX_GUESTS = 500;
+/** Upcoming ones, for one host. */
+export const MAX_HOSTED_EVENTS = 1000;
 export const MAX_EXTRA_GUESTS = 20;
 
 /** How many of those going a list of events shows. */

@@ -1,6 +1,10 @@
 export const PHOTO_LONG_EDGE = 2048;
 export const MAX_PHOTO_MEGABYTES = 10;
 export const MAX_PHOTO_MEGAPIXELS = 50;
+/** For the formats that are decoded whole: progressive JPEG, interlaced PNG, WebP and GIF. */
+export const MAX_WHOLE_PHOTO_MEGAPIXELS = 16;
+/** The others are decoded in strips, whose size grows with the width. */
+export const MAX_PHOTO_EDGE = 20_000;
 export const MAX_EVENT_PHOTOS = 2000;
 /** What one person's photos may take on the server, thumbnails included. */
 export const PHOTO_QUOTA_GIGABYTES = 2;

@@ -3,6 +3,8 @@ import { toMillis, type Instant, type Span } from './time';
 
 export const MIN_SLOTS = 2;
 export const MAX_SLOTS = 6;
+/** For one organizer. */
+export const MAX_OPEN_PLANS = 1000;
 /** With the organizer, everyone fits into the event that the plan becomes. */
 export const MAX_INVITEES = MAX_GUESTS - 1;
 

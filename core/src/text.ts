@@ -1,8 +1,16 @@
 const CONTROL = /[\u0000-\u0008\u000e-\u001f\u007f\u200b\ufeff]/g;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 
+// The last two become combining marks in NFKC.
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+
+/** Keeps 30 marks on one letter, far more than any script uses: the time to sort them grows with their square. */
+export function normalized(text: string, form: 'NFC' | 'NFKC'): string {
+  return text.replace(PILED_MARKS, '$1').normalize(form);
+}
+
 function printable(text: string): string {
-  return text.replace(CONTROL, '').replace(LONE_SURROGATE, '\ufffd').normalize('NFC');
+  return normalized(text.replace(CONTROL, '').replace(LONE_SURROGATE, '\ufffd'), 'NFC');
 }
 
 /** One line of text as it is stored: single spaces, composed characters, nothing invisible. */
@@ -16,7 +24,7 @@ export function tidyParagraphs(text: string): string {
 
 /** The form in which two texts are compared, searched and sorted. */
 export function fold(text: string): string {
-  return tidyLine(text.normalize('NFKC')).toLowerCase();
+  return tidyLine(normalized(text, 'NFKC')).toLowerCase();
 }
 
 // Letters that Unicode does not split into a base and an accent.

@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../../package.json' with { type: 'json' };
 import { handlers } from './handlers';
+import { SMALL_BODY_BYTES } from './http/bodyLimits';
 import type { Services } from './http/context';
 import { replyWithError } from './http/errorReplies';
 import { mountHandlers } from './http/mount';
@@ -11,9 +12,6 @@ import { protectPages } from './http/pagePolicy';
 import { notFound } from './http/refusals';
 import { serveWebApp } from './http/webApp';
 import { serveSockets } from './live/sockets';
-
-// A paste of 1,000 full items in a three-byte script, with room to spare.
-const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 function acceptEmptyJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
@@ -25,7 +23,7 @@ function acceptEmptyJson(app: FastifyInstance): void {
 export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
   const { LOG_LEVEL, TRUST_PROXY } = services.settings;
   const app = Fastify({
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: SMALL_BODY_BYTES,
     trustProxy: TRUST_PROXY,
     frameworkErrors: replyWithError,
     // URLs hold link codes, so the log names only the route.
@@ -33,6 +31,8 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
       level: LOG_LEVEL,
       // Pino's own stream throws when the log's disk is full.
       stream: process.stdout,
+      // The socket plugin logs the URL of a handshake that has no route.
+      redact: { paths: ['path'], remove: true },
       serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions?.url }) },
     },
   });
@@ -42,7 +42,7 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('page'), request, reply));
   acceptEmptyJson(app);
 
-  await app.register(fastifyRateLimit, { global: false, cache: 100_000 });
+  await app.register(fastifyRateLimit, { global: false });
   await app.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',

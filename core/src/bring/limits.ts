@@ -1,6 +1,8 @@
 import { textRule } from '../rules';
 
 export const MAX_BRING_ITEMS = 1000;
+/** Deleted items are kept, so that they can be put back. */
+export const MAX_ITEMS_WITH_DELETED = 20_000;
 export const MAX_PASTED_LINES = 1000;
 export const MAX_QUANTITY = 999;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_BRING_ITEMS } from '@social-plans/core';
+import { MAX_ITEMS_WITH_DELETED } from '@social-plans/core/bring/limits';
 import { takesPart } from '@social-plans/core/bring/permissions';
 import type { BringItem, ParsedBody } from '@social-plans/core/contract';
 import { flag } from '../db/flag';
@@ -52,8 +53,21 @@ async function withoutResent(
   return items.filter(({ id }) => !resent.has(id));
 }
 
+async function requireRoomBesideDeleted({ db }: Writer, eventId: string, more: number): Promise<void> {
+  const { kept } = await db
+    .selectFrom('bringItems')
+    .select((eb) => eb.fn.countAll<number>().as('kept'))
+    .where('eventId', '=', eventId)
+    .executeTakeFirstOrThrow();
+  if (kept + more > MAX_ITEMS_WITH_DELETED)
+    throw overLimit(
+      `A list can have up to ${MAX_ITEMS_WITH_DELETED.toLocaleString('en')} items, deleted ones included`,
+    );
+}
+
 async function insertItems(ctx: WriteContext, eventId: string, items: NewItem[]): Promise<void> {
   const firstPosition = await makeRoom(ctx, eventId, items.length);
+  await requireRoomBesideDeleted(ctx, eventId, items.length);
   const spell = await sectionSpeller(ctx, eventId);
   const rows = items.map(
     ({ id, label, quantity = 1, perPerson, everyonesOwn = false, unit, section, note }, index) => ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Span } from '@social-plans/core';
-import { MAX_BUSY_BLOCKS } from '@social-plans/core/busy';
+import { MAX_BUSY_BLOCKS, MAX_BUSY_BLOCKS_WITH_PAST } from '@social-plans/core/busy';
 import type { ParsedBody } from '@social-plans/core/contract';
 import { userById } from '../accounts/users';
 import type { Row } from '../db/tables';
@@ -34,13 +34,19 @@ export async function addBlock(
   const earlier = await ownBlock(ctx, id);
   if (earlier) return earlier;
 
-  const { ahead } = await db
+  const { ahead, kept } = await db
     .selectFrom('busyBlocks')
-    .select((eb) => eb.fn.countAll<number>().as('ahead'))
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('endsAt', '>', now).as('ahead'),
+      fn.countAll<number>().as('kept'),
+    ])
     .where('userId', '=', me.id)
-    .where('endsAt', '>', now)
     .executeTakeFirstOrThrow();
   if (ahead >= MAX_BUSY_BLOCKS) throw overLimit(`You can have up to ${MAX_BUSY_BLOCKS} busy times ahead`);
+  if (kept >= MAX_BUSY_BLOCKS_WITH_PAST)
+    throw overLimit(
+      `You can keep up to ${MAX_BUSY_BLOCKS_WITH_PAST.toLocaleString('en')} busy times, past ones included`,
+    );
 
   const block = { id, userId: me.id, ...span };
   await db.insertInto('busyBlocks').values(block).execute();

@@ -21,6 +21,16 @@ async function requireRoom({ db, me }: WriteContext): Promise<void> {
     throw overLimit(`You can have up to ${MAX_FRIENDS.toLocaleString('en')} friends and sent requests`);
 }
 
+async function requireRoomInInbox({ db }: WriteContext, addresseeId: string): Promise<void> {
+  const { waiting } = await db
+    .selectFrom('friendships')
+    .select((eb) => eb.fn.countAll<number>().as('waiting'))
+    .where((eb) => eb.and({ addresseeId, status: 'pending' }))
+    .executeTakeFirstOrThrow();
+  if (waiting >= MAX_FRIENDS)
+    throw overLimit(`They have ${MAX_FRIENDS.toLocaleString('en')} requests waiting. Try again later.`);
+}
+
 export async function answerRequest(
   ctx: WriteContext,
   row: FriendshipRow,
@@ -55,6 +65,7 @@ export async function sendRequest(
   if (row && !row.withdrawn) return row.addresseeId === me.id ? answerRequest(ctx, row, 'accepted') : row;
   await requireRoom(ctx);
 
+  await requireRoomInInbox(ctx, other.id);
   // Asking again after a decline looks like a new request to the asker, and reaches nobody.
   const wasDeclined = row?.requesterId === me.id;
   const request: FriendshipRow = {

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDuplicate, isOutage } from '../db/failures';
 import { JSON_HEADERS } from './jsonHeaders';
-import { badInput, conflict, Refusal } from './refusals';
+import { badInput, conflict, Refusal, tooLarge } from './refusals';
 
 export function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -12,8 +12,7 @@ export function asRefusal(error: FastifyError): Refusal {
     // Our own messages name their field; zod's do not.
     return badInput(field, field && /^(Invalid|Too )/.test(message) ? `${field}: ${message}` : message);
   }
-  if (error.statusCode === 413)
-    return new Refusal(413, 'too_large', 'That is more than one request can carry');
+  if (error.statusCode === 413) return tooLarge();
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, 'bad_input', error.message);
   if (isDuplicate(error)) return conflict('already_exists', 'That already exists');

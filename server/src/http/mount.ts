@@ -2,6 +2,7 @@ import fastifyMultipart from '@fastify/multipart';
 import { errorAnswer, routes, type RouteSchemas } from '@social-plans/core/contract';
 import type { FastifyInstance, FastifySchema, RouteOptions } from 'fastify';
 import { z } from 'zod';
+import { bodyRoom, MAX_BODY_BYTES, MAX_FORM_BYTES, requireModestJson, SMALL_BODY_BYTES } from './bodyLimits';
 import type { Services, Viewer } from './context';
 import { RawAnswer, type Handler } from './handlers';
 import { limiter, PER_ADDRESS, PER_USER } from './rateLimits';
@@ -41,6 +42,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
   const scale = services.settings.RATE_LIMIT_SCALE;
   const limitUser = limiter(app, scale, PER_USER);
   const limitAddress = limiter(app, scale, PER_ADDRESS);
+  const room = bodyRoom();
   app.decorateRequest('viewer', null);
 
   for (const handler of handlers) {
@@ -51,6 +53,7 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
       method,
       url,
       schema: schemaOf(handler),
+      bodyLimit: handler.audience === 'anyone' ? SMALL_BODY_BYTES : MAX_BODY_BYTES,
       // Before the body is read, so that a stranger cannot make us parse one.
       async onRequest(request, reply) {
         const viewer = (request.viewer = await findViewer(services, bearerToken(request.headers)));
@@ -59,10 +62,17 @@ export function mountHandlers(app: FastifyInstance, services: Services, handlers
         if (viewer.kind === 'guest' && handler.audience === 'members')
           throw forbidden('This needs an account');
         if (!handler.countedApart) await limitUser(request, reply);
+        if (method !== 'GET')
+          await room.enter(request, reply, handler.multipart ? MAX_FORM_BYTES : MAX_BODY_BYTES);
+      },
+      onSend(request, _reply, _payload, done) {
+        room.leave(request);
+        done();
       },
       preValidation(request, _reply, done) {
         checkParams(request.params as Record<string, string>);
         request.body ??= {};
+        requireModestJson(request.body);
         done();
       },
       async handler(request, reply) {

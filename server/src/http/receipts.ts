@@ -61,6 +61,11 @@ export async function once(
   return first.answer;
 }
 
+/** Guests' diets and a group's people, which someone who has lost their role may no longer read. */
+export function needsRole(answer: string): boolean {
+  return /"(diets|members)":\[/.test(answer);
+}
+
 export async function dropOldReceipts({ db, now }: Writer): Promise<void> {
   await db
     .deleteFrom('receipts')

@@ -31,6 +31,10 @@ export function conflict(code: string, message: string, details?: Record<string,
   return new Refusal(409, code, message, details);
 }
 
+export function tooLarge(message: string = 'That is more than one request can carry'): Refusal {
+  return new Refusal(413, 'too_large', message);
+}
+
 export function overLimit(message: string): Refusal {
   return conflict('limit_reached', message);
 }

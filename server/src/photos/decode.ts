@@ -1,6 +1,11 @@
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_LONG_EDGE } from '@social-plans/core/photos';
-import type Sharp from 'sharp';
-import { Refusal } from '../http/refusals';
+import {
+  MAX_PHOTO_EDGE,
+  MAX_PHOTO_MEGAPIXELS,
+  MAX_WHOLE_PHOTO_MEGAPIXELS,
+  PHOTO_LONG_EDGE,
+} from '@social-plans/core/photos';
+import type { default as Sharp, Metadata } from 'sharp';
+import { Refusal, tooLarge } from '../http/refusals';
 
 const THUMBNAIL_SHORT_EDGE = 400;
 const PATIENCE = { seconds: 30 };
@@ -39,6 +44,20 @@ function refuseAsDamaged(): never {
   throw new Refusal(400, 'not_a_photo', "That photo is damaged and can't be read");
 }
 
+/** A small file can unpack to gigabytes, and its header says so. */
+function requireModestSize({ width, height, format, isProgressive }: Metadata): void {
+  const megapixels = (width * height) / 1e6;
+  if (megapixels > MAX_PHOTO_MEGAPIXELS)
+    throw tooLarge(`A photo can have up to ${MAX_PHOTO_MEGAPIXELS} megapixels`);
+  if (Math.max(width, height) > MAX_PHOTO_EDGE)
+    throw tooLarge(`A photo can be up to ${MAX_PHOTO_EDGE.toLocaleString('en')} pixels long`);
+  if (megapixels > MAX_WHOLE_PHOTO_MEGAPIXELS && (isProgressive || format === 'gif' || format === 'webp')) {
+    throw tooLarge(
+      `A WebP, GIF or progressive photo can have up to ${MAX_WHOLE_PHOTO_MEGAPIXELS} megapixels`,
+    );
+  }
+}
+
 /** Upright JPEGs that hold the pixels and none of the original's metadata. */
 export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   if (!SIGNATURES.test(bytes.toString('latin1', 0, 12)))
@@ -46,9 +65,7 @@ export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   const sharp = await loadSharp();
   // Many cameras write JPEGs that draw a warning and decode well.
   const original = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { width, height } = await original.metadata().catch(refuseAsDamaged);
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6)
-    throw new Refusal(413, 'too_large', `A photo can have up to ${MAX_PHOTO_MEGAPIXELS} megapixels`);
+  requireModestSize(await original.metadata().catch(refuseAsDamaged));
 
   return inTurn(async () => {
     const { data: full, info } = await original

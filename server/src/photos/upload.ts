@@ -3,6 +3,7 @@ import { id as idSchema, type Upload } from '@social-plans/core/contract';
 import { MAX_PHOTO_MEGABYTES, PHOTO_QUOTA_GIGABYTES } from '@social-plans/core/photos';
 import type { FastifyRequest } from 'fastify';
 import { userById } from '../accounts/users';
+import { MAX_FORM_BYTES } from '../http/bodyLimits';
 import type { ReadContext, WriteContext } from '../http/context';
 import { badInput, conflict, overLimit, Refusal, signedOut } from '../http/refusals';
 import { findPhoto, type PhotoRow } from './access';
@@ -10,7 +11,6 @@ import { decodePhoto } from './decode';
 import { claimFiles, writeFiles } from './files';
 
 const MAX_FILE_BYTES = MAX_PHOTO_MEGABYTES * 2 ** 20;
-const FORM_OVERHEAD = 16 * 1024;
 const FORM_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 8, fieldSize: 1024 };
 
 type Received = Pick<PhotoRow, 'id' | 'file' | 'width' | 'height' | 'bytes'>;
@@ -24,7 +24,7 @@ function notAForm(): Refusal {
 }
 
 async function readForm(request: FastifyRequest): Promise<{ id: string; bytes: Buffer }> {
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + FORM_OVERHEAD) throw tooLarge();
+  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw tooLarge();
   let bytes: Buffer | undefined;
   let givenId: unknown = randomUUID();
   try {

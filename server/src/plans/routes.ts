@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { TalliedPlan } from '@social-plans/core/contract';
+import { MAX_OPEN_PLANS } from '@social-plans/core/plans';
 import { describeEventById } from '../events/describe';
 import { onlyFriends } from '../friends/queries';
 import { groupAsMember, memberIdsOf } from '../groups/access';
 import type { ReadContext, WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
 import { pageOf } from '../http/paging';
+import { overLimit } from '../http/refusals';
 import { convertIdea } from '../ideas/convert';
 import {
   planById,
@@ -41,6 +43,17 @@ function savePlan({ db }: WriteContext, plan: PlanRow, changes: Partial<PlanRow>
     .where('id', '=', plan.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+async function requireRoom({ db, me }: WriteContext): Promise<void> {
+  const { open } = await db
+    .selectFrom('planPeople')
+    .innerJoin('plans', 'plans.id', 'planId')
+    .select((eb) => eb.fn.countAll<number>().as('open'))
+    .where((eb) => eb.and({ userId: me.id, organizerId: me.id, state: 'voting' }))
+    .executeTakeFirstOrThrow();
+  if (open >= MAX_OPEN_PLANS)
+    throw overLimit(`You can have up to ${MAX_OPEN_PLANS.toLocaleString('en')} plans open for votes`);
 }
 
 export const planHandlers: Handler[] = [
@@ -81,6 +94,7 @@ export const planHandlers: Handler[] = [
       const { me } = ctx;
       const earlier = await planById(ctx, id);
       if (earlier?.organizerId === me.id) return describePlan(ctx, earlier);
+      await requireRoom(ctx);
       const invited = await onlyFriends(ctx, inviteeIds);
       if (fields.ideaId) await convertIdea(ctx, fields.ideaId);
       const plan = await ctx.db

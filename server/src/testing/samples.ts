@@ -6,7 +6,7 @@ import { z } from 'zod';
 let nested = [];
 for (let depth = 0; depth < 500; depth++) nested = [nested];
 
-const HOSTILE = [
+export const HOSTILE = [
   null,
   true,
   0,
@@ -19,6 +19,17 @@ const HOSTILE = [
   ' ',
   'a\u0000b',
   '\ud800',
+  '\udc00\u202e\ufffe',
+  '\u0000',
+  'a' + '\u0301\u0316'.repeat(50),
+  'constructor',
+  '9'.repeat(30),
+  '999999999999999_x',
+  '2099-12-31T23:59:59Z',
+  -1e308,
+  2 ** 31 - 1,
+  2 ** 53 - 1,
+  5e-324,
   "'; drop table users; --",
   '<b>x</b>',
   '%_\\',
@@ -29,6 +40,7 @@ const HOSTILE = [
   [],
   {},
   [null],
+  [[[{}]]],
   nested,
 ];
 
@@ -43,6 +55,7 @@ function nearly(schema, known) {
 function fitting(schema, known) {
   const choices = schema.anyOf ?? schema.oneOf;
   if (choices) return fc.oneof(...choices.map((choice) => fitting(choice, known)));
+  if ('const' in schema) return fc.constant(schema.const);
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.format === 'uuid') return fc.constantFrom(...known.ids, randomUUID());
   if (schema.format === 'date-time') return fc.constantFrom(...known.times);
@@ -75,11 +88,12 @@ function fitting(schema, known) {
   }
 }
 
+export const valuesFor = (schema, known) => fitting(z.toJSONSchema(schema, { io: 'input' }), known);
+
 /** Requests for a route, made from its own schemas. `known` holds real ids, times, and values by field name. */
 export function requestsFor(route, known) {
   const [method, path] = route.split(' ');
-  const part = (schema) =>
-    schema ? fitting(z.toJSONSchema(schema, { io: 'input' }), known) : fc.constant(undefined);
+  const part = (schema) => (schema ? valuesFor(schema, known) : fc.constant(undefined));
   const segments = path.split('/').map((segment, index, all) => {
     if (!segment.startsWith(':')) return fc.constant(segment);
     const real = known.byParent[all[index - 1]] ?? known.ids;
