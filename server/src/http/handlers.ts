@@ -20,7 +20,7 @@ import {
 } from './context';
 import { dependsOnState, noteRefusal, refuseLateCopy, sentAtOf, type Receipt } from './lateCopies';
 import type { RateLimit } from './rateLimits';
-import { once } from './receipts';
+import { needsRole, once } from './receipts';
 import { Refusal } from './refusals';
 import { digest } from './secrets';
 import { requireSession } from './sessions';
@@ -146,7 +146,7 @@ export function write<R extends Route, Subject, Prepared = undefined>(
           try {
             await handler.access({ ...ctx, writing: false }, input);
           } catch (error) {
-            if (!(error instanceof Refusal && error.status === 403)) throw error;
+            if (!(error instanceof Refusal && error.status === 403) || needsRole(answer)) throw error;
           }
         },
       });
