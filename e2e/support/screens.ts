@@ -1,0 +1,119 @@
+// Every screen of the app, filled with the demo's sample data.
+import { loadSamples } from '../../scripts/demo/load';
+import { apiAs, signUp } from '../../server/src/testing/remote';
+import { SAMPLE_PASSWORD, sampleEmail } from '../../scripts/api';
+
+async function enterAs(url, route, body) {
+  const { token, user } = await apiAs(url).post(route, body);
+  return { ...apiAs(url, token), id: user.id, session: JSON.stringify({ token, userId: user.id }) };
+}
+
+const LONG_NAMES = {
+  Maya: 'Maximiliane von Hohenzollern-Sigmaringen',
+  Sam: 'عبد الرحمن بن محمد الهاشمي',
+  Theo: 'Theodoros Papadimitrakopoulos',
+};
+
+async function lengthen(people, { potluck, camping, group }) {
+  for (const [name, displayName] of Object.entries(LONG_NAMES))
+    await people[name].patch('/me', { displayName });
+  await people.Maya.patch(`/events/${potluck}`, {
+    title: 'The fourteenth annual midsummer garden potluck and lantern evening',
+  });
+  await people.Sam.patch(`/events/${camping}`, { title: 'رحلة تخييم على ضفاف البحيرة مع الأصدقاء' });
+  await people.Theo.patch(`/groups/${group}`, { name: 'Donaudampfschifffahrtsgesellschaft walking club' });
+}
+
+/** Rows of who looks, the route's file, the address, and what they then tap. */
+export async function everyScreen(url, longNames) {
+  const joinUrl = await loadSamples(url);
+  const people = {};
+  for (const name of Object.keys(LONG_NAMES))
+    people[name] = await enterAs(url, '/auth/email', { email: sampleEmail(name), password: SAMPLE_PASSWORD });
+  const { Theo: theo, Maya: maya, Sam: sam } = people;
+  const first = async (path, list, who = theo) => (await who.get(path))[list][0].id;
+  const [potluck, camping] = (await theo.get('/events')).events.map(({ id }) => id);
+  const { plans } = await theo.get('/plans');
+  const [myPlan, plan] = [true, false].map(
+    (mine) => plans.find(({ organizerId }) => (organizerId === theo.id) === mine).id,
+  );
+  const { groups } = await theo.get('/me/groups');
+  const group = groups.find(({ myRole }) => myRole === 'admin').id;
+  const chat = (await theo.get('/me/chats')).chats[0].groupId;
+  if (longNames) await lengthen(people, { potluck, camping, group });
+
+  const newcomer = await signUp(url, 'Noa');
+  const unfinished = await enterAs(url, '/auth/email', {
+    email: 'new@example.com',
+    password: SAMPLE_PASSWORD,
+    create: true,
+  });
+  const guest = await enterAs(url, '/auth/guest', { code: joinUrl.split('/').at(-1), displayName: 'Robin' });
+  const personalLink = await maya.post(`/events/${potluck}/guests/${guest.id}/link`);
+  const tabs = (path, parameter, names) => names.map((name) => `${path}?${parameter}=${name}`);
+  const screens = (who, route, paths = `/${route}`, ...taps) =>
+    [paths].flat().map((path) => ({ who, route, path, taps }));
+
+  return [
+    screens(null, 'sign-in'),
+    screens(null, 'reset-password', '/reset-password?code=abc'),
+    screens(null, 'join/[code]', joinUrl),
+    screens(null, 'guest/[code]', personalLink.url),
+    screens(null, '+not-found', '/nowhere'),
+    screens(guest, 'guest'),
+    screens(unfinished, 'setup'),
+    screens(newcomer, '', [
+      '/',
+      '/calendar',
+      '/todos',
+      '/groups',
+      '/groups?tab=nearby',
+      '/friends',
+      '/circles',
+      '/inbox',
+    ]),
+    screens(newcomer, 'invite/[code]', (await theo.get('/me')).inviteUrl),
+    screens(newcomer, 'invite/group/[code]', (await theo.get(`/groups/${group}/link`)).url),
+    screens(theo, '', '/'),
+    screens(theo, '', '/', 'Create'),
+    screens(theo, 'calendar'),
+    screens(theo, 'calendar', '/calendar', 'Week'),
+    screens(theo, 'calendar', '/calendar', 'Agenda'),
+    screens(theo, 'todos', tabs('/todos', 'view', ['bag', 'personal', 'assigned', 'open', 'shared'])),
+    screens(theo, 'todo/[id]', ['/todo/new', `/todo/${await first('/todos', 'todos')}`]),
+    screens(theo, 'groups', tabs('/groups', 'tab', ['mine', 'nearby'])),
+    screens(theo, 'event/[id]', tabs(`/event/${potluck}`, 'tab', ['info', 'rsvp', 'bring'])),
+    screens(theo, 'event/[id]', `/event/${potluck}?tab=bring`, 'Main dish'),
+    screens(sam, 'event/[id]', tabs(`/event/${camping}`, 'tab', ['info', 'bring', 'costs', 'photos'])),
+    screens(sam, 'event/[id]/edit', `/event/${camping}/edit`),
+    screens(sam, 'event/[id]/expense', `/event/${camping}/expense`),
+    screens(theo, 'plan/[id]', [`/plan/${plan}`, `/plan/${myPlan}`]),
+    screens(theo, 'plan/[id]/edit', `/plan/${myPlan}/edit`),
+    screens(theo, 'idea/[id]', `/idea/${await first('/feed', 'ideas')}`),
+    screens(theo, 'circles/[id]', `/circles/${await first('/circles', 'circles')}`),
+    screens(
+      theo,
+      'group/[id]',
+      tabs(`/group/${chat}`, 'tab', ['about', 'members', 'events', 'ideas', 'calendar', 'lists']),
+    ),
+    screens(theo, 'group/[id]/chat', `/group/${chat}/chat`),
+    screens(theo, 'group/[id]/settings', `/group/${group}/settings`),
+    screens(theo, 'community/[id]', `/community/${await first('/me/communities', 'communities')}`),
+    [
+      'event/new',
+      'event/past',
+      'plan/new',
+      'idea/new',
+      'group/new',
+      'status',
+      'inbox',
+      'friends',
+      'circles',
+      'communities',
+      'not-saved',
+      'profile',
+      'profile/edit',
+      'profile/notifications',
+    ].map((route) => screens(theo, route)),
+  ].flat(2);
+}
