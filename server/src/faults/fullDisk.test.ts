@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { photoForm, plainPicture } from '../testing/photos';
 import { evening } from '../testing/remote';
-import { socketOf } from '../testing/socket';
+import { numberedLines, socketOf } from '../testing/socket';
 import { postgresUrl, testWorld } from '../testing/world';
 import { startLoad } from './testing/load';
 import { installation, request, UNAVAILABLE } from './testing/processes';
@@ -44,22 +44,28 @@ test.runIf(hasPrlimit)(
 describe.skipIf(postgresUrl)('when SQLite fills up in the middle of a shared commit', () => {
   const world = testWorld({ LOG_LEVEL: 'silent' });
 
-  test('exactly the acknowledged writes are stored', async () => {
+  // SQLite undoes only the statement when it stores many rows, and else the whole transaction.
+  test.for([
+    ['one large write', [1, 900, 1]],
+    ['many small writes', Array(100).fill(1)],
+  ])('exactly the acknowledged writes are stored (%s)', async ([, sizes]) => {
     const maya = await world.member('Maya');
     const path = `/events/${(await world.event(maya)).id}/bring-items`;
-    const add = (label, count = 1) => {
-      const items = Array.from({ length: count }, (_, n) => ({ label: `${label} ${n}` }));
+    const add = (count, write) => {
+      const items = numberedLines(count, `Dish ${write}`).map((label) => ({ label, note: 'x'.repeat(200) }));
       return maya.send('POST', path, { items });
     };
     // SQLite takes this as the file's present size.
     await sql`pragma max_page_count = 1`.execute(world.db);
-    const replies = await Promise.all([add('Before'), add('Too much', 900), add('After')]);
-    expect(replies[1]).toMatchObject(UNAVAILABLE);
-    for (const { status } of replies) expect([200, 503]).toContain(status);
-    const acknowledged = replies.flatMap(({ body }) => body.items ?? []);
-    expect((await maya.get(path)).items).toEqual(acknowledged);
-
+    const replies = await Promise.all(sizes.map(add));
     await sql`pragma max_page_count = 1000000`.execute(world.db);
-    expect((await add('Too much', 900)).status).toBe(200);
+
+    const refused = replies.filter(({ status }) => status !== 200);
+    expect(refused).not.toEqual([]);
+    expect(refused).toMatchObject(refused.map(() => UNAVAILABLE));
+    const idsOf = (items) => items.map(({ id }) => id).sort();
+    const acknowledged = replies.flatMap(({ body }) => body.items ?? []);
+    expect(idsOf((await maya.get(path)).items)).toEqual(idsOf(acknowledged));
+    expect((await add(500, 'later')).status).toBe(200);
   });
 });
