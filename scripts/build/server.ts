@@ -19,6 +19,8 @@ export async function bundleServer(): Promise<void> {
     bundle: true,
     // Only the database engine in use is loaded, and the holiday table only once it is needed.
     splitting: true,
+    // V8 keeps the source in memory.
+    minifyWhitespace: true,
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
