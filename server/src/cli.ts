@@ -1,29 +1,71 @@
 #!/usr/bin/env node
 import manifest from '../../package.json' with { type: 'json' };
+import { databaseName } from './db/open';
 import { resetLinkFor } from './identities/resetCommand';
 import { exitWithError, serveUntilStopped } from './server';
-import { readSettings, SetupError } from './settings';
+import { readSettings, SetupError, type Settings } from './settings';
 
-const USAGE = `Usage: social-plans [--help | --version]
-       social-plans reset-password <email>
+const USAGE = `Usage: social-plans                          serve the API and the web app
+       social-plans backup <file>            save the database and photos to a new file, also while serving
+       social-plans restore <file>           load a backup into a new DATA_DIR or an empty PostgreSQL database
+       social-plans reset-password <email>   print a one-time link that sets a new password
+       social-plans --help | --version
 
-Serves the API and the web app. The main settings, from the environment:
-  PORT, HOST     where to listen (4400, 127.0.0.1)
-  DATA_DIR       the folder for the SQLite file and photos (./data)
-  DATABASE_URL   a postgres:// URL, to use PostgreSQL instead
-  PUBLIC_URL     the address that links use
-  SMTP_URL       a mail server, for password reset links
+Every command reads its settings from the environment:
+  PORT, HOST        where to listen (4400, 127.0.0.1)
+  DATA_DIR          the folder for the SQLite file and photos (./data)
+  DATABASE_URL      a postgres:// URL, to use PostgreSQL instead of SQLite
+  PUBLIC_URL        the address that links use, such as https://plans.example.org
+  TRUST_PROXY       the addresses or ranges of your reverse proxies
+  SMTP_URL          a mail server, for password reset links
+  RATE_LIMIT_SCALE  multiplies every rate limit (1)
+  LOG_LEVEL         silent, error, warn or info (warn)`;
 
-reset-password prints a one-time link that sets a new password. Give it the server's settings.`;
+const counted = (count: number, thing: string): string =>
+  `${count.toLocaleString('en')} ${thing}${count === 1 ? '' : 's'}`;
 
-async function run([argument, email]: string[]): Promise<void> {
-  if (argument === undefined) await serveUntilStopped(readSettings(process.env));
-  else if (argument === '--help' || argument === '-h') console.log(USAGE);
-  else if (argument === '--version') console.log(manifest.version);
-  else if (argument === 'reset-password' && email)
-    console.log(await resetLinkFor(readSettings(process.env), email));
-  else if (argument === 'reset-password') throw new SetupError('Usage: social-plans reset-password <email>');
-  else throw new SetupError(`Unknown argument: ${argument}\n\n${USAGE}`);
+interface Command {
+  operand: string;
+  /** Returns what to print. */
+  run(settings: Settings, operand: string): Promise<string>;
+}
+
+const COMMANDS = new Map<string, Command>(
+  Object.entries<Command>({
+    backup: {
+      operand: 'file',
+      async run(settings, file) {
+        const { rows, photos, lostPhotos } = await (await import('./backup/backUp')).backUp(settings, file);
+        if (lostPhotos > 0) {
+          console.error(
+            `The backup lacks ${counted(lostPhotos, 'photo')} not found in ${settings.DATA_DIR}.`,
+          );
+          process.exitCode = 2;
+        }
+        return `Saved ${counted(rows, 'row')} and ${counted(photos, 'photo')} to ${file}`;
+      },
+    },
+    restore: {
+      operand: 'file',
+      async run(settings, file) {
+        const { rows, photos } = await (await import('./backup/restore')).restore(settings, file);
+        return `Restored ${counted(rows, 'row')} into ${databaseName(settings)} and ${counted(photos, 'photo')} into ${settings.DATA_DIR}`;
+      },
+    },
+    'reset-password': { operand: 'email', run: resetLinkFor },
+  }),
+);
+
+async function run(args: string[]): Promise<void> {
+  const [name, operand, ...extra] = args;
+  if (name === undefined) return void (await serveUntilStopped(readSettings(process.env)));
+  if (name === 'help' || args.includes('--help') || args.includes('-h')) return console.log(USAGE);
+  if (name === '--version') return console.log(manifest.version);
+  const command = COMMANDS.get(name);
+  if (!command) throw new SetupError(`Unknown argument: ${name}\n\n${USAGE}`);
+  if (!operand || operand.startsWith('-') || extra.length > 0)
+    throw new SetupError(`Usage: social-plans ${name} <${command.operand}>`);
+  console.log(await command.run(readSettings(process.env), operand));
 }
 
 run(process.argv.slice(2)).catch(exitWithError);

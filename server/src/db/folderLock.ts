@@ -1,6 +1,6 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { prepareDataFolder } from '../dataFolder';
 import { SetupError } from '../settings';
 
 // Long enough for a server that was just killed to be gone.
@@ -11,7 +11,7 @@ const WAIT_MS = 1000;
  * the operating system's, on an empty file, so it ends with the process. Returns the function that gives it up.
  */
 export function lockFolder(folder: string): () => void {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  prepareDataFolder(folder);
   const lock = new Sqlite(join(folder, 'server.lock'), { timeout: WAIT_MS });
   try {
     lock.pragma('journal_mode = MEMORY');

@@ -6,17 +6,17 @@ import type { PhotoSize } from '@social-plans/core/photos';
 import { inTransaction, type Services, type Writer } from '../http/context';
 import { notFound } from '../http/refusals';
 
-const SIZES: PhotoSize[] = ['full', 'thumbnail'];
+export const SIZES: PhotoSize[] = ['full', 'thumbnail'];
 const PARTIAL = '.partial';
 /** Longer than any upload takes between writing its files and committing its row. */
 const LOOSE_FOR = HOUR;
 const SWEPT_AT_ONCE = 200;
 
-function pathOf({ settings }: Services, file: string, size: PhotoSize): string {
+export function pathOf({ settings }: Pick<Services, 'settings'>, file: string, size: PhotoSize): string {
   return join(settings.DATA_DIR, 'photos', file.slice(0, 2), `${file}.${size}.jpg`);
 }
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot sync a folder.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
