@@ -1,0 +1,84 @@
+// What earlier releases left on servers and phones. `npm run fixtures` records the present one.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { describe, expect, test } from 'vitest';
+import { inProject } from '../../scripts/project';
+import { restore } from '../../server/src/backup/restore';
+import { contentsOf, emptyInstall, servedFrom } from '../../server/src/testing/installs';
+import { PASSWORD } from '../../server/src/testing/remote';
+import { writesByName } from './definitions';
+import { eventually, phoneOf } from './testing/phone';
+
+const releases = readdirSync(inProject('fixtures'))
+  .filter((name) => /^\d/.test(name))
+  .map((name) => {
+    const text = (file) => readFileSync(inProject(`fixtures/${name}/${file}`), 'utf8');
+    const phone = JSON.parse(text('phone.generated.json'));
+    const writes = Object.entries(phone.disk)
+      .filter(([key]) => key.startsWith('outbox:'))
+      .map(([, write]) => JSON.parse(write));
+    return { name, backup: text('backup.jsonl'), writes, ...phone };
+  });
+
+test('every kind of write that the app defines is in a recorded outbox', () => {
+  const recorded = new Set(releases.flatMap(({ writes }) => writes.map(({ name }) => name)));
+  const missing = [...writesByName.keys()].filter((name) => !recorded.has(name));
+  expect(missing, 'Queue these in fixtures/testing, then `npm run fixtures`').toEqual([]);
+});
+
+describe.each(releases)('release $name', ({ backup, writes, now, person, disk, answers }) => {
+  async function restored() {
+    const settings = await emptyInstall();
+    const file = join(settings.DATA_DIR, 'backup');
+    writeFileSync(file, gzipSync(backup));
+    await restore(settings, file);
+    let clock = now;
+    return { settings, ...(await servedFrom(settings, person.token, () => clock++)) };
+  }
+
+  test('its database opens whole: every row, photo, password and answer', async () => {
+    const { settings, server, get } = await restored();
+    const contents = await contentsOf(settings);
+    let into;
+    for (const record of backup.trim().split('\n').map(JSON.parse)) {
+      if (record.table) into = { ...record, rows: contents[record.table].map(JSON.parse) };
+      if (Array.isArray(record)) {
+        const row = Object.fromEntries(into.columns.map((column, index) => [column, record[index]]));
+        expect(into.rows).toContainEqual(expect.objectContaining(row));
+      }
+    }
+    for (const { id } of contents.photos.map(JSON.parse))
+      expect(backup).toContain((await get(`/photos/${id}`)).toString('base64'));
+    for (const [path, answer] of Object.entries(answers)) {
+      const here = JSON.stringify(answer).replaceAll('https://plans.example.org', server.url);
+      expect(await get(path), path).toMatchObject(JSON.parse(here));
+    }
+    const payload = { email: person.email, password: PASSWORD };
+    const signedIn = await server.app.inject({ method: 'POST', url: '/auth/email', payload });
+    expect(signedIn.json().user.id).toBe(person.id);
+  });
+
+  test('its unsent writes are still understood, and each reaches the server', async () => {
+    for (const { name, input, request } of writes) {
+      const definition = writesByName.get(name);
+      expect(definition?.describe(input), name).toMatch(/^(?!.*undefined)./);
+      expect(JSON.parse(JSON.stringify(definition.request(input))).body ?? {}, name).toMatchObject(
+        request.body ?? {},
+      );
+      definition.apply?.(input, { meId: person.id });
+    }
+
+    const { server, get } = await restored();
+    const accepted = [];
+    server.app.server.prependListener('request', ({ headers }, reply) =>
+      reply.on('finish', () => reply.statusCode === 200 && accepted.push(headers['idempotency-key'])),
+    );
+    const phone = await phoneOf({ server }, person, new Map(Object.entries(disk)));
+    await eventually(() => expect(phone.pending()).toEqual([]));
+    expect(phone.notSaved().map(({ name, failure }) => [name, failure.message])).toEqual([]);
+    const oldestFirst = writes.toSorted((a, b) => a.order - b.order).map(({ id }) => id);
+    expect([...new Set(accepted.filter(Boolean))]).toEqual(oldestFirst);
+    expect((await get('/me')).displayName).toBe('Maya Ö. 🌻');
+  });
+});
