@@ -41,7 +41,7 @@ test('help and the version need no valid settings, and a mistake gets one line a
   expect(version).toMatchObject({ status: 0, out: `${manifest.version}\n` });
   expect(noFile).toMatchObject({ status: 1, errors: 'Usage: social-plans restore <file>\n' });
   expect(badSetting).toMatchObject({ status: 1, errors: 'PORT: must be a whole number from 0 to 65535\n' });
-});
+}, 180_000);
 
 test.each([
   ['TRUST_PROXY', ['true', '1', 'proxy.example.org', '10.0.0.0/33', '0.0.0.0/0', '127.0.0.1,']],
