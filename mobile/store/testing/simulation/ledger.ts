@@ -15,6 +15,9 @@ function difference(shown, expected, path = '') {
   }
 }
 
+/** A list's version also rises with writes that leave it as it is, such as an expense or someone else's tick. */
+const content = (answer) => answer && { ...answer, version: undefined };
+
 /** Each list's length and each number, which is where a write that counted twice would show. */
 function amounts(value) {
   if (!value || typeof value !== 'object') return typeof value === 'number' ? value : undefined;
@@ -102,7 +105,7 @@ export function openLedger(story) {
           story.fail(`${nameOf(entry)} was applied, yet is under "Not saved": ${held.failure.code}`);
       }
       for (const screen of phone.screens) {
-        const found = difference(phone.sees(screen), await truth(phone, screen));
+        const found = difference(content(phone.sees(screen)), content(await truth(phone, screen)));
         if (found) story.fail(`${phone.name}'s ${screen.route} differs from the server's: ${found}`);
       }
     },

@@ -21,6 +21,7 @@ export const MISHAPS = {
     setSignal(false);
     after(aWhile(), () => setSignal(true));
   },
+  socketForgotten: (_story, phone) => phone.socket.cut(true),
   appKilled: (_story, phone) => phone.kill(),
   screenLeft: (_story, phone) => phone.lookAway(oneOf(phone.screens.slice(1)), aWhile()),
   diskFilled(_story, phone) {

@@ -29,6 +29,8 @@ export function carryRequest(story, phone, url, { method, headers, body, signal 
     if (fault === 'repeat') after(oneOf([hop, longHop])(), arrive);
     after(fault === 'slowRequest' ? longHop() : hop(), async () => {
       const reply = await arrive();
+      // A second copy matters most where the first was refused.
+      if (reply?.statusCode > 401 && chance(odds)) after(longHop(), arrive);
       if (!reply || fault === 'loseReply') return void lose();
       after(fault === 'slowReply' ? longHop() : hop(), () => (phone.hasSignal ? answer(reply) : lose()));
     });
@@ -68,10 +70,11 @@ export function carrySocket(story, phone, token) {
     const far = [...app.websocketServer.clients].at(-1);
     ends = [near, far];
     near.on('message', (data) => isCut || tell('onmessage', { data: String(data) }));
-    // The injected streams pass on a close frame, but not their own end.
-    near.on('error', () => undefined);
+    near.on('ping', () => near.pong()).on('error', () => undefined);
+    // The injected streams do not pass on their own end.
     far.close = () => socket.cut(false);
     far.on('close', () => socket.cut(false));
+    story.note('socketOpened', phone.name);
     tell('onopen');
   });
   return socket;

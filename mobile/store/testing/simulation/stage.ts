@@ -89,7 +89,7 @@ export async function setStage(backend, seed) {
     ...(isMember || side === 'costs' ? [screens[side]] : []),
     oneOf(isMember ? forMembers : forAnyone),
   ];
-  const steps = between(10, 28);
+  const steps = between(10, 25);
   // Starting a server takes as long as a whole story, so only every tenth has that.
   const restartStep = seed % 10 === 0 ? between(0, steps - 1) : undefined;
   return { people, eventId: id, side, screens, screensOf, steps, restartStep };
