@@ -3,6 +3,7 @@ import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { isLostRace, isOutage } from './failures';
 import { ABANDONED_MS, postgresBus } from './postgresBus';
+import { PreparingClient } from './preparingClient';
 import type { Tables } from './tables';
 import { BUS_GAP, type Database, type Db, type WriteOptions } from './types';
 
@@ -34,7 +35,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const hangUp = (): void => sockets.forEach((socket) => socket.destroy());
 
   const config = { connectionString, types, stream, connectionTimeoutMillis: CONNECT_MS };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, Client: PreparingClient as unknown as typeof pg.Client });
   // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { localBus } from './localBus';
+import { prepareStatement } from './sqliteStatements';
 import type { Tables } from './tables';
 import type { Database, Db } from './types';
 
@@ -25,12 +26,14 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('foreign_keys = ON');
   // A deleted account must not linger in the file's free pages.
   sqlite.pragma('secure_delete = ON');
+  // A savepoint keeps each page that its write changes, and would spill them to a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (sql) => sqlite.prepare(sql),
+    memoMethod: (sql) => prepareStatement(sqlite, sql),
   });
-  const run = (sql: string): unknown => statements.memo(sql).run();
+  const run = (sql: string): unknown => statements.memo(sql).run([]);
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({
       database: { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() },
