@@ -14,6 +14,7 @@ const upcomingEvents = precompiled((db, { userId, now }: { userId: string; now: 
     .innerJoin('events', 'events.id', 'eventGuests.eventId')
     .select(['id', 'version', 'title', 'startsAt', 'endsAt', 'timeZone', 'rsvp'])
     .where('userId', '=', userId)
+    .where('eventEndsAt', '>', now)
     .where('removed', '=', 0)
     .where('cancelled', '=', 0)
     .where('endsAt', '>', now)

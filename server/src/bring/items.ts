@@ -88,7 +88,7 @@ export async function loadLists({ db }: Reader, eventIds: string[]): Promise<Map
   const [claims, asks] = [
     await db
       .selectFrom('bringClaims')
-      .selectAll()
+      .select(['itemId', 'userId', 'quantity', 'note', 'tags'])
       .where('eventId', 'in', eventIds)
       .orderBy('createdAt')
       .orderBy('userId')

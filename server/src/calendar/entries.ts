@@ -23,6 +23,7 @@ const event: Source = precompiled((db, { userId, startsAt, endsAt }: Scope) =>
     .leftJoin('groups', 'groups.id', 'events.groupId')
     .select(['events.id', 'title', 'startsAt', 'endsAt', 'rsvp as myRsvp', ...GROUP_COLUMNS])
     .where('userId', '=', userId)
+    .where('eventEndsAt', '>', startsAt)
     .where(NOT_DECLINED)
     .where('removed', '=', 0)
     .where('cancelled', '=', 0)

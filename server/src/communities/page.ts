@@ -15,7 +15,8 @@ async function nextEvents(
   const asGuest = db
     .selectFrom('eventGuests')
     .select('eventId')
-    .where((eb) => eb.and({ userId: me.id, removed: 0 }));
+    .where((eb) => eb.and({ userId: me.id, removed: 0 }))
+    .where('eventEndsAt', '>', now);
   const events = await db
     .selectFrom('events')
     .select(['id', 'groupId', 'title', 'startsAt', 'endsAt'])

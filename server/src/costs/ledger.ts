@@ -10,7 +10,7 @@ import type { Reader } from '../http/context';
 import { RawAnswer, serialize } from '../http/handlers';
 
 /** For the cache's budget, this much JSON counts as one row. */
-const CHARACTERS_PER_ROW = 500;
+const CHARACTERS_PER_ROW = 200;
 
 export function asExpense(row: Row<'expenses'>): Expense {
   return {

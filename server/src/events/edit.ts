@@ -35,6 +35,13 @@ export async function editEvent(
     .where('id', '=', event.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (span.endsAt !== event.endsAt) {
+    await ctx.db
+      .updateTable('eventGuests')
+      .set({ eventEndsAt: span.endsAt })
+      .where('eventId', '=', event.id)
+      .execute();
+  }
   await hintOutlineChanged(ctx, event);
 
   const moves = [

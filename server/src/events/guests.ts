@@ -49,6 +49,10 @@ export async function hintOutlineChanged(
   if (groupId) ctx.hint(await memberIdsOf(ctx, groupId), `event:${id}`);
 }
 
+const endOfEvent = precompiled((db, { eventId }: { eventId: string }) =>
+  db.selectFrom('events').select('endsAt').where('id', '=', eventId),
+);
+
 /** Adds those who are not guests now, removed ones included, and returns them. The event must be locked. */
 export async function addGuests(
   ctx: Writer,
@@ -62,9 +66,10 @@ export async function addGuests(
   // A group has a limit of its own, and a full event must not stop someone from joining it.
   if (via !== 'group' && present.size + added.length > MAX_GUESTS)
     throw overLimit(`An event can have up to ${MAX_GUESTS} guests`);
+  const [{ endsAt: eventEndsAt }] = (await endOfEvent(ctx.db, { eventId })) as [{ endsAt: number }];
   await ctx.db
     .insertInto('eventGuests')
-    .values(added.map((userId) => ({ eventId, userId, via, createdAt: ctx.now })))
+    .values(added.map((userId) => ({ eventId, userId, via, eventEndsAt, createdAt: ctx.now })))
     .onConflict((clash) => clash.columns(['eventId', 'userId']).doUpdateSet({ removed: 0, rsvp: null, via }))
     .execute();
   ctx.hint([...present, ...added], ...eventTopics(eventId));

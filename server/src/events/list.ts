@@ -58,6 +58,7 @@ export async function pageOfEvents(
     .where('eventGuests.userId', '=', me.id)
     .where('removed', '=', 0)
     .$if(me.onlyEventId !== null, (query) => query.where('events.id', '=', me.onlyEventId))
+    .$if(when === 'upcoming', (query) => query.where('eventEndsAt', '>', now))
     .where((eb) => {
       const upcoming = eb.and([eb('cancelled', '=', 0), eb('endsAt', '>', now)]);
       return when === 'upcoming' ? upcoming : eb.not(upcoming);

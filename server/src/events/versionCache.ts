@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Reader } from '../http/context';
 
-const MOST_CACHED_ROWS = 20_000;
+/** About 12 MB, or 280 lists of 60 items, 80 claims and 40 guests. */
+const MOST_CACHED_ROWS = 50_000;
 
 export interface Versioned {
   id: string;

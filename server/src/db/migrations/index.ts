@@ -16,6 +16,7 @@ import identities from './014-identities';
 import chat from './015-chat';
 import communities from './016-communities';
 import plansByGroup from './017-plansByGroup';
+import speed from './018-speed';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '015-chat': chat,
   '016-communities': communities,
   '017-plansByGroup': plansByGroup,
+  '018-speed': speed,
 };

@@ -34,6 +34,8 @@ export interface EventTables {
     dietsShared: Generated<Flag>;
     /** The row stays, to keep a removed guest out. With a declined `rsvp` they stepped out, and may come back. */
     removed: Generated<Flag>;
+    /** Never before the event's end, so that an index finds someone's coming events without reading their past. */
+    eventEndsAt: Generated<number>;
     createdAt: number;
   };
 }
