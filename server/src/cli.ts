@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import manifest from '../../package.json' with { type: 'json' };
 import { databaseName } from './db/open';
+import { keepHeapSmall } from './heap';
 import { resetLinkFor } from './identities/resetCommand';
 import { exitWithError, serveUntilStopped } from './server';
 import { readSettings, SetupError, type Settings } from './settings';
@@ -68,4 +69,5 @@ async function run(args: string[]): Promise<void> {
   console.log(await command.run(readSettings(process.env), operand));
 }
 
+keepHeapSmall();
 run(process.argv.slice(2)).catch(exitWithError);

@@ -2,6 +2,7 @@ import { ddl } from './ddl';
 
 const NOTICE_COLUMNS = `"id", "userId", "kind", "actorId", "text", "path", "subjectId", "onceKey", "read", "createdAt"`;
 
+// eventEndsAt defaults to the year 2100, when no event ends, so a row written without it is only slower to pass.
 // A notice to 40 guests writes 40 pages of each index, so the inbox is made again with fewer of them.
 export default ddl(`
   alter table "eventGuests" add column "eventEndsAt" bigint not null default 4102444800000;
