@@ -3,7 +3,7 @@ export const MAX_PHOTO_MEGABYTES = 10;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 /** For the formats that are decoded whole: progressive JPEG, interlaced PNG, WebP and GIF. */
 export const MAX_WHOLE_PHOTO_MEGAPIXELS = 16;
-/** The others are decoded in strips, whose size grows with the width. */
+/** The others are decoded in strips, whose size grows with the width. With 16 bits a channel it is half. */
 export const MAX_PHOTO_EDGE = 20_000;
 export const MAX_EVENT_PHOTOS = 2000;
 /** What one person's photos may take on the server, thumbnails included. */

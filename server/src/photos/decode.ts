@@ -6,6 +6,7 @@ import {
 } from '@social-plans/core/photos';
 import type { default as Sharp, Metadata } from 'sharp';
 import { Refusal, tooLarge } from '../http/refusals';
+import { shrinkApart } from './shrinkApart';
 
 const THUMBNAIL_SHORT_EDGE = 400;
 const PATIENCE = { seconds: 30 };
@@ -45,12 +46,13 @@ function refuseAsDamaged(): never {
 }
 
 /** A small file can unpack to gigabytes, and its header says so. */
-function requireModestSize({ width, height, format, isProgressive }: Metadata): void {
+function requireModestSize({ width, height, format, depth, isProgressive }: Metadata): void {
   const megapixels = (width * height) / 1e6;
   if (megapixels > MAX_PHOTO_MEGAPIXELS)
     throw tooLarge(`A photo can have up to ${MAX_PHOTO_MEGAPIXELS} megapixels`);
-  if (Math.max(width, height) > MAX_PHOTO_EDGE)
-    throw tooLarge(`A photo can be up to ${MAX_PHOTO_EDGE.toLocaleString('en')} pixels long`);
+  const longest = depth === 'ushort' ? MAX_PHOTO_EDGE / 2 : MAX_PHOTO_EDGE;
+  if (Math.max(width, height) > longest)
+    throw tooLarge(`A photo of this kind can be up to ${longest.toLocaleString('en')} pixels long`);
   if (megapixels > MAX_WHOLE_PHOTO_MEGAPIXELS && (isProgressive || format === 'gif' || format === 'webp')) {
     throw tooLarge(
       `A WebP, GIF or progressive photo can have up to ${MAX_WHOLE_PHOTO_MEGAPIXELS} megapixels`,
@@ -65,10 +67,16 @@ export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   const sharp = await loadSharp();
   // Many cameras write JPEGs that draw a warning and decode well.
   const original = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  requireModestSize(await original.metadata().catch(refuseAsDamaged));
+  const header = await original.metadata().catch(refuseAsDamaged);
+  requireModestSize(header);
 
   return inTurn(async () => {
-    const { data: full, info } = await original
+    // The app shrinks its photos itself, so they never need this.
+    const isLarge = Math.max(header.width, header.height) > PHOTO_LONG_EDGE;
+    const source = isLarge
+      ? sharp(await shrinkApart(bytes, PATIENCE.seconds).catch(refuseAsDamaged))
+      : original;
+    const { data: full, info } = await source
       .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })

@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+import modules from 'node:module';
+import { promisify } from 'node:util';
+import { PHOTO_LONG_EDGE } from '@social-plans/core/photos';
+
+const PROGRAM = `
+const sharp = require(process.argv[1]);
+sharp.concurrency(1);
+sharp(require('node:fs').readFileSync(0), { failOn: 'error', limitInputPixels: false, autoOrient: true })
+  .resize(${PHOTO_LONG_EDGE}, ${PHOTO_LONG_EDGE}, { fit: 'inside', withoutEnlargement: true })
+  .png({ compressionLevel: 0 })
+  .toBuffer()
+  .then((png) => process.stdout.write(png));`;
+
+/**
+ * Shrinks a large picture to an upright PNG in a process of its own. In the server's, the allocator would keep
+ * what each decoding thread once used, which adds up to several times the largest picture.
+ */
+export async function shrinkApart(bytes: Buffer, seconds: number): Promise<Buffer> {
+  const sharpPath = modules.createRequire(import.meta.url).resolve('sharp');
+  const running = promisify(execFile)(process.execPath, ['--eval', PROGRAM, sharpPath], {
+    encoding: 'buffer',
+    maxBuffer: 5 * PHOTO_LONG_EDGE ** 2,
+    timeout: seconds * 1000,
+  });
+  // If it ends early, its exit code says so.
+  running.child.stdin!.on('error', () => undefined).end(bytes);
+  return (await running).stdout;
+}
