@@ -6,11 +6,13 @@ import { PHOTO_LONG_EDGE } from '@social-plans/core/photos';
 const PROGRAM = `
 const sharp = require(process.argv[1]);
 sharp.concurrency(1);
-sharp(require('node:fs').readFileSync(0), { failOn: 'error', limitInputPixels: false, autoOrient: true })
-  .resize(${PHOTO_LONG_EDGE}, ${PHOTO_LONG_EDGE}, { fit: 'inside', withoutEnlargement: true })
-  .png({ compressionLevel: 0 })
-  .toBuffer()
-  .then((png) => process.stdout.write(png));`;
+process.stdin.toArray().then(async (chunks) => {
+  const png = await sharp(Buffer.concat(chunks), { failOn: 'error', limitInputPixels: false, autoOrient: true })
+    .resize(${PHOTO_LONG_EDGE}, ${PHOTO_LONG_EDGE}, { fit: 'inside', withoutEnlargement: true })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  process.stdout.write(png);
+});`;
 
 /**
  * Shrinks a large picture to an upright PNG in a process of its own. In the server's, the allocator would keep
