@@ -9,7 +9,6 @@
     <meta name="color-scheme" content="only light" />
     <title>Social Plans</title>
     <link rel="apple-touch-icon" href="/app/apple-touch-icon.png" />
-    <script src="/app/registerWorker.js" defer></script>
     <style>
       html,
       body,

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
@@ -8,20 +9,30 @@ import { inProject, WEB_EXPORT } from '../project';
 import { filesAt, fingerprint } from './files';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+const SHARED_SCRIPT_TAG = /<script src="([^"]+\/__common-\w+\.js)" defer><\/script>/;
 const COMPRESSORS = { gz: promisify(gzip), br: promisify(brotliCompress) };
 
-async function bundleForBrowser(name: string, define?: Record<string, string>): Promise<void> {
-  const entryPoints = [inProject(`mobile/web/${name}.ts`)];
-  await build({ entryPoints, outdir: WEB_EXPORT, bundle: true, minify: true, target: 'es2020', define });
+/** Leaves the script that screens share for mobile/web/laterScripts.ts to fetch. */
+export async function deferSharedScript(): Promise<void> {
+  const file = join(WEB_EXPORT, 'index.html');
+  const page = await readFile(file, 'utf8');
+  const [tag, url] = page.match(SHARED_SCRIPT_TAG) ?? assert.fail('The export has no shared script.');
+  await writeFile(
+    file,
+    page.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${url}"></head>`),
+  );
 }
 
 export async function addServiceWorker(): Promise<void> {
-  await bundleForBrowser('registerWorker');
   const files = filesAt(WEB_EXPORT);
   const urls = files.map((file) => `/app/${relative(WEB_EXPORT, file).replaceAll(sep, '/')}`);
-  await bundleForBrowser('serviceWorker', {
-    BUILD_ID: JSON.stringify(fingerprint(files)),
-    BUILD_FILES: JSON.stringify(urls),
+  await build({
+    entryPoints: [inProject('mobile/web/serviceWorker.ts')],
+    outdir: WEB_EXPORT,
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: { BUILD_ID: JSON.stringify(fingerprint(files)), BUILD_FILES: JSON.stringify(urls) },
   });
 }
 
@@ -35,6 +46,7 @@ async function precompress(file: string): Promise<void> {
 export async function exportWebApp(): Promise<void> {
   runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT]);
   await rm(join(WEB_EXPORT, 'metadata.json'));
+  await deferSharedScript();
   await addServiceWorker();
   await Promise.all(
     filesAt(WEB_EXPORT)

@@ -1,11 +1,11 @@
 import { photoPath, type PhotoSize } from '@social-plans/core/photos';
-import { Image } from 'expo-image';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useClient } from '@/hooks/useClient';
 import { serverUrl } from '@/services/platform';
 import { useAppSelector } from '@/store/hooks';
+import { PhotoImage } from './PhotoImage';
 
 interface Props {
   storageId: string;
@@ -42,7 +42,7 @@ export function StoredPhoto({
       {!token || failedAttempt === attempt ? (
         fallback
       ) : (
-        <Image
+        <PhotoImage
           source={source}
           recyclingKey={uri}
           contentFit={fit}
