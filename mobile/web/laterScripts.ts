@@ -15,5 +15,7 @@ globalThis.__loadBundleAsync = async (path) => {
   await Promise.all([load(path), shared && load(shared)]);
   // The worker downloads the whole app. Browsers offer it only over HTTPS and on localhost.
   // Its scope has no closing slash, so that it covers /app itself.
-  worker ??= navigator.serviceWorker?.register('/app/serviceWorker.js', { scope: '/app' }).catch(console.warn);
+  worker ??= navigator.serviceWorker
+    ?.register('/app/serviceWorker.js', { scope: '/app' })
+    .catch(console.warn);
 };

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useOptionalMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
+import { eventsRead } from '@/store/features/events';
+import { KeepEventOffline } from './KeepEventOffline';
+import { KeepMemberDataOffline } from './KeepMemberDataOffline';
+import { useQuietTurns } from './useQuietTurns';
+
+const EVENTS_KEPT_OFFLINE = 20;
+
+/** Holds the reads that must open with no signal. It takes them up part by part, so that no screen waits behind them. */
+export function OfflineSet(): ReactNode {
+  const isMember = useOptionalMe()?.kind === 'member';
+  const events = useRead(eventsRead, { when: 'upcoming' }).data?.events ?? [];
+  const parts = [
+    ...(isMember ? [<KeepMemberDataOffline key="member" />] : []),
+    ...events.slice(0, EVENTS_KEPT_OFFLINE).map(({ id }) => <KeepEventOffline key={id} id={id} />),
+  ];
+  return parts.slice(0, useQuietTurns(parts.length));
+}
