@@ -9,13 +9,16 @@ declare global {
 const load = globalThis.__loadBundleAsync;
 // Metro puts whatever two screens share into one script. The build leaves only its address in the page.
 const shared = document.querySelector<HTMLMetaElement>('meta[name="shared-script"]')?.content;
-let worker: Promise<unknown> | undefined;
+
+/** The worker downloads the whole app. Browsers offer it only over HTTPS and on localhost. */
+function keepAppOffline(): void {
+  // The scope has no closing slash, so that it covers /app itself.
+  navigator.serviceWorker?.register('/app/serviceWorker.js', { scope: '/app' }).catch(() => undefined);
+}
 
 globalThis.__loadBundleAsync = async (path) => {
   await Promise.all([load(path), shared && load(shared)]);
-  // The worker downloads the whole app. Browsers offer it only over HTTPS and on localhost.
-  // Its scope has no closing slash, so that it covers /app itself.
-  worker ??= navigator.serviceWorker
-    ?.register('/app/serviceWorker.js', { scope: '/app' })
-    .catch(console.warn);
+  // Registering again changes nothing, unless a lost signal cut the download short.
+  keepAppOffline();
+  window.addEventListener('online', keepAppOffline);
 };
