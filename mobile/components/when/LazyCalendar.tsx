@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Spinner } from '@/components/ui/Spinner';
 import type { CalendarProps } from './MonthCalendar';
@@ -12,11 +12,8 @@ function loadCalendar(): Promise<{ default: ComponentType<CalendarProps> }> {
 }
 
 export function LazyCalendar(props: CalendarProps): ReactNode {
-  // One per opening, because `lazy` would remember a failed download for good.
-  const [MonthCalendar] = useState(() => lazy(loadCalendar));
-  return (
-    <Suspense fallback={<Spinner />}>
-      <MonthCalendar {...props} />
-    </Suspense>
-  );
+  // Not Suspense: on a slow device each frame of its spinner would restart the month's first render, for ever.
+  const [loaded, setLoaded] = useState<{ default: ComponentType<CalendarProps> }>();
+  useEffect(() => void loadCalendar().then(setLoaded), []);
+  return loaded ? <loaded.default {...props} /> : <Spinner />;
 }
