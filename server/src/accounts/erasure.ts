@@ -4,7 +4,7 @@ import { touchEventsOf } from '../events/guests';
 import { tellFollowers, type Writer } from '../http/context';
 import { newLinkCode } from '../http/secrets';
 import { endSessions } from '../http/sessions';
-import { blankInReceipts } from './receiptTraces';
+import { blankInReceipts, type ReceiptSearch } from './receiptTraces';
 import { userById } from './users';
 
 const OWN_TABLES = ['passwords', 'passwordResets', 'identities', 'receipts', 'notifications'] as const;
@@ -60,14 +60,14 @@ function blankProfile({ db }: Writer, userId: string): Promise<unknown> {
     .execute();
 }
 
-export async function eraseAccount(ctx: Writer, userId: string): Promise<void> {
+export async function eraseAccount(ctx: Writer, userId: string, search: ReceiptSearch): Promise<void> {
   const user = (await userById(ctx, userId))!;
   if (user.kind === 'deleted') return;
   await tellFollowers(ctx, (follower) => follower.accountErased?.(ctx, userId));
   await endFriendships(ctx, userId);
   await endSessions(ctx, userId);
   for (const table of OWN_TABLES) await ctx.db.deleteFrom(table).where('userId', '=', userId).execute();
-  await blankInReceipts(ctx, userId);
+  await blankInReceipts(ctx, userId, search);
   await blankProfile(ctx, userId);
   await touchEventsOf(ctx, userId);
 
@@ -76,5 +76,5 @@ export async function eraseAccount(ctx: Writer, userId: string): Promise<void> {
     .where('userId', '=', userId)
     .returning('guestId')
     .execute();
-  for (const { guestId } of guests) await eraseAccount(ctx, guestId);
+  for (const { guestId } of guests) await eraseAccount(ctx, guestId, search);
 }

@@ -4,6 +4,7 @@ import { endSessions } from '../http/sessions';
 import { emailSignIn } from './emailSignIn';
 import { eraseAccount } from './erasure';
 import { changeProfile, describeMe } from './profile';
+import { searchOldReceipts } from './receiptTraces';
 
 export const accountHandlers: Handler[] = [
   emailSignIn,
@@ -19,7 +20,8 @@ export const accountHandlers: Handler[] = [
     alone: true,
     keepsNoReceipt: true,
     access: myself,
-    run: (ctx, me) => eraseAccount(ctx, me.id),
+    prepare: (ctx) => searchOldReceipts(ctx, ctx.me.id),
+    run: (ctx, me, _input, search) => eraseAccount(ctx, me.id, search),
   }),
   read('GET /places', { access: myself, run: async () => allPlaces() }),
   write('PATCH /me', {
