@@ -1,5 +1,5 @@
-import { DAY, fromWallSpan, MINUTE, toMillis, type Span } from './time';
-import { addDays, dayAt, weekendDays } from './timeInput';
+import { DAY, fromWallSpan, MINUTE, toIso, toMillis, type Span } from './time';
+import { dayAt } from './timeInput';
 
 /** Blocks added by hand that have not ended yet. */
 export const MAX_BUSY_BLOCKS = 1000;
@@ -11,6 +11,8 @@ export const SUGGESTION_STEP_MINUTES = 30;
 export const USUAL_PLAN_MINUTES = 120;
 /** From 08:00 to 22:00. */
 export const MAX_PLAN_MINUTES = 14 * 60;
+
+const SATURDAY_AND_SUNDAY = [6, 0];
 
 export const SEARCHED_HOURS = {
   any: { start: '08:00', end: '22:00' },
@@ -61,9 +63,14 @@ export function freeWindows(search: WindowSearch): Span<number>[] {
   const length = search.durationMinutes * MINUTE;
   const busy = mergedSpans(search.busy, horizon);
 
-  const today = dayAt(now, timeZone);
-  const days = Array.from({ length: SUGGESTION_DAYS + 1 }, (_, count) => addDays(today, count));
-  const daysOff = days.filter((day) => holidays.includes(day) || weekendDays(day).includes(day));
+  // Counted with Date, since moment took most of the search's time here.
+  const today = toMillis(dayAt(now, timeZone));
+  const days = Array.from({ length: SUGGESTION_DAYS + 1 }, (_, count) =>
+    toIso(today + count * DAY).slice(0, 10),
+  );
+  const daysOff = days.filter(
+    (day) => holidays.includes(day) || SATURDAY_AND_SUNDAY.includes(new Date(day).getUTCDay()),
+  );
 
   const chosen: Span<number>[] = [];
   for (const day of new Set([...daysOff, ...days])) {

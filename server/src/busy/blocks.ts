@@ -66,6 +66,7 @@ export function busySpansOf(
     .select(['startsAt', 'endsAt'])
     .where('userId', 'in', userIds)
     .where((eb) => eb.or([eb('rsvp', '=', 'going'), eb('managerId', '=', eb.ref('userId'))]))
+    .where('eventEndsAt', '>', within.startsAt)
     .where('removed', '=', 0)
     .where('cancelled', '=', 0)
     .where('endsAt', '>', within.startsAt)

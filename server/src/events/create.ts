@@ -33,7 +33,15 @@ export async function insertEvent(ctx: WriteContext, fields: NewEvent): Promise<
   await db
     .insertInto('eventGuests')
     // A moment earlier than the guests, so that the host heads the list.
-    .values({ eventId, userId: me.id, via: 'invite', rsvp: 'going', answeredAt: now, createdAt: now - 1 })
+    .values({
+      eventId,
+      userId: me.id,
+      via: 'invite',
+      rsvp: 'going',
+      answeredAt: now,
+      eventEndsAt: fields.endsAt,
+      createdAt: now - 1,
+    })
     .execute();
   ctx.hint([me.id], `event:${eventId}`);
   return eventId;
