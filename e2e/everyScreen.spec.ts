@@ -1,8 +1,10 @@
-// With SCREENSHOTS set, this is also the walk through the app. WALK=small, wide, long or large picks its conditions.
+// With SCREENSHOTS set, this is also a walk through the app. WALK picks its conditions and leaves out axe, and ONLY is a
+// pattern for the screens' names: SCREENSHOTS=/tmp/shots WALK=small ONLY=bring npx playwright test everyScreen
 import { readdirSync } from 'node:fs';
 import { seriousIssuesIn } from './support/axe';
 import { expect, picture, test } from './support/fixtures';
 import { everyScreen } from './support/screens';
+import { moveTo, watchLoading } from './support/settled';
 
 const CONDITIONS = {
   usual: { viewport: { width: 390, height: 844 } },
@@ -10,8 +12,12 @@ const CONDITIONS = {
   wide: { viewport: { width: 1280, height: 800 } },
   long: { viewport: { width: 320, height: 640 }, longNames: true },
   large: { viewport: { width: 390, height: 844 }, textScale: 2 },
+  offline: { viewport: { width: 390, height: 844 }, network: (route) => route.abort() },
+  stalled: { viewport: { width: 390, height: 844 }, network: () => {} },
 };
-const { viewport, longNames, textScale } = CONDITIONS[process.env.WALK ?? 'usual'];
+const { WALK, ONLY = '' } = process.env;
+const { viewport, longNames, textScale, network } = CONDITIONS[WALK ?? 'usual'];
+const only = new RegExp(ONLY);
 
 /** It only closes the sign-in window again. */
 const NO_SCREEN = ['sign-in-return'];
@@ -27,6 +33,7 @@ function enlargeText(scale) {
   const words = [...document.querySelectorAll('[dir=auto]:not([aria-hidden] *), input, textarea')]
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(({ style }) => style.fontFamily.includes('Figtree'))
+    .filter(({ element }) => !element.style.lineHeight.endsWith('px'))
     .map(({ element, style }) => ({
       element,
       size: parseFloat(style.fontSize),
@@ -47,29 +54,38 @@ test('every screen opens, fits its window, and has nothing that axe finds seriou
   const screens = await everyScreen(server.url, longNames);
   expect(new Set([...screens.map(({ route }) => route), ...NO_SCREEN])).toEqual(new Set(routeFiles()));
 
-  const pages = new Map();
+  const visits = new Map();
   for (const [index, { who, route, path, taps }] of screens.entries()) {
-    if (pages.has(who)) await pages.get(who).goto(path.startsWith('http') ? path : `/app${path}`);
-    else
-      pages.set(who, await open(who, path, { viewport, serviceWorkers: 'block', reducedMotion: 'reduce' }));
-    const page = pages.get(who);
-    await expect(page.getByRole('button').first()).toBeVisible();
-    for (const words of taps)
-      await page
-        .getByLabel(words, { exact: true })
-        .or(page.getByText(words, { exact: true }))
-        .first()
-        .click();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await page.evaluate(() =>
-      Promise.all(document.getAnimations().map(({ finished }) => finished.catch(() => null))),
-    );
-    if (textScale) await page.evaluate(enlargeText, textScale);
-
-    await picture(page, `${String(index).padStart(2, '0')}-${route.replace(/\W+/g, '-')}`);
-    expect
-      .soft(await page.evaluate(() => document.documentElement.scrollWidth), path)
-      .toBeLessThanOrEqual(viewport.width);
-    expect.soft(await seriousIssuesIn(page), path).toEqual([]);
+    const name = [route || 'home', path.split('=')[1], ...taps].join(' ').match(/\w+/g).join('-');
+    if (!only.test(name) || (network && taps.length > 0)) continue;
+    if (!visits.has(who)) {
+      const page = await open(who, '/nowhere', {
+        viewport,
+        serviceWorkers: 'block',
+        reducedMotion: 'reduce',
+      });
+      visits.set(who, { page, settled: watchLoading(page) });
+      await visits.get(who).settled();
+      if (network) await page.route(({ pathname }) => !pathname.startsWith('/app/'), network);
+    }
+    const { page, settled } = visits.get(who);
+    await test.step(name, async () => {
+      await moveTo(page, path);
+      await settled({ withoutAnswers: Boolean(network) });
+      for (const words of taps) {
+        const control = page.getByLabel(words, { exact: true }).or(page.getByText(words, { exact: true }));
+        await control.filter({ visible: true }).last().click();
+        await settled();
+      }
+      if (textScale) await page.evaluate(enlargeText, textScale);
+      await picture(page, `${String(index).padStart(2, '0')}-${name}`);
+      expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(viewport.width);
+      if (!WALK) expect.soft(await seriousIssuesIn(page), name).toEqual([]);
+      // What was tapped open must not outlast its screen.
+      if (taps.length > 0) {
+        await moveTo(page, '/nowhere');
+        await settled();
+      }
+    });
   }
 });

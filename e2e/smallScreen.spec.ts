@@ -1,0 +1,21 @@
+import { befriend, expect, hostEvent, test } from './support/fixtures';
+
+const SMALL = { viewport: { width: 320, height: 568 } };
+
+test('a small phone shows an item under a drop-out card, and the chosen tab', async ({ member, open }) => {
+  const [maya, jo] = await Promise.all([member('Maya'), member('Jo')]);
+  await befriend(maya, jo);
+  const { id } = await hostEvent(maya, [jo]);
+  const { items } = await maya.post(`/events/${id}/bring-items`, {
+    items: [{ label: 'Ice', section: 'Drinks' }],
+  });
+  await jo.put(`/bring-items/${items[0].id}/claim`, {});
+  await jo.post(`/events/${id}/rsvp`, { value: 'declined' });
+
+  const page = await open(maya, `/event/${id}?tab=bring`, SMALL);
+  await expect(page.getByRole('button', { name: "I'll bring it" })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Claim: Ice' })).toBeInViewport({ ratio: 1 });
+
+  await page.goto(`/app/event/${id}?tab=photos`);
+  await expect(page.getByRole('tab', { name: 'Photos' })).toBeInViewport({ ratio: 1 });
+});
