@@ -7,14 +7,13 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Inline } from '@/components/ui/Inline';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { palette, radius, space } from '@/constants/theme';
 import { orderItems, renameSection } from '@/store/features/bring';
 import { NO_SECTION } from './listEntries';
+import { RenameSectionSheet, type Renaming } from './RenameSectionSheet';
 import { sectionsOf, withItemMoved, withSectionMoved, type Direction } from './reorder';
 import type { BringScope } from './scope';
-import { SectionNameForm } from './SectionNameForm';
 import { ViewHeading } from './ViewHeading';
 
 interface Movable {
@@ -41,7 +40,7 @@ function movables(items: BringItem[]): Movable[] {
 
 export function ReorderView({ items, scope }: { items: BringItem[]; scope: BringScope }): ReactNode {
   const { eventId, submit } = scope;
-  const [renaming, setRenaming] = useState<string | null>(null);
+  const [renaming, setRenaming] = useState<Renaming | null>(null);
 
   function renderMovable({ item: { item, kind, isFirst, isLast } }: { item: Movable }): ReactElement {
     const isItem = kind === 'item';
@@ -84,7 +83,7 @@ export function ReorderView({ items, scope }: { items: BringItem[]; scope: Bring
           icon="create-outline"
           label={`Rename: ${name}`}
           ground="none"
-          onPress={() => setRenaming(item.section ?? '')}
+          onPress={() => setRenaming({ from: item.section ?? '', typed: item.section ?? '' })}
         />
         {arrows}
       </Inline>
@@ -105,16 +104,12 @@ export function ReorderView({ items, scope }: { items: BringItem[]; scope: Bring
       <Footer>
         <Button label="Done" onPress={() => scope.show(null)} />
       </Footer>
-      {renaming !== null && (
-        <Sheet title="Rename section" onClose={() => setRenaming(null)}>
-          <SectionNameForm
-            name={renaming}
-            onSave={(to) => {
-              setRenaming(null);
-              if (to !== renaming) void submit(renameSection, { eventId, from: renaming, to });
-            }}
-          />
-        </Sheet>
+      {renaming && (
+        <RenameSectionSheet
+          renaming={renaming}
+          show={setRenaming}
+          onSave={(to) => void submit(renameSection, { eventId, from: renaming.from, to })}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EventSummaryCard } from '@/components/events/EventSummaryCard';
 import { IdeaCard } from '@/components/ideas/IdeaCard';
 import { PlanCard } from '@/components/plans/PlanCard';
@@ -23,6 +23,9 @@ export function HomeFeed(): ReactNode {
   const feed = useRead(feedRead, {});
   const reads = [events, plans, feed];
   const missing = reads.find(({ data }) => !data);
+  // The three kinds are interleaved, so one that came late would move the cards under a finger.
+  const [ready, setReady] = useState(false);
+  if (!ready && reads.every(({ data, failure }) => data ?? failure)) setReady(true);
 
   function cardFor({ item: { kind, record } }: { item: HomeRow }): ReactElement {
     if (kind === 'idea') return <IdeaCard idea={record} now={now} />;
@@ -32,7 +35,7 @@ export function HomeFeed(): ReactNode {
   return (
     <List
       underTabBar
-      data={homeRows({ ...events.data, ...plans.data, ...feed.data }, me.id, now)}
+      data={ready ? homeRows({ ...events.data, ...plans.data, ...feed.data }, me.id, now) : []}
       keyExtractor={({ kind, record }) => `${kind} ${record.id}`}
       getItemType={({ kind }) => kind}
       renderItem={cardFor}

@@ -63,7 +63,7 @@ export function IdeaView({ idea }: { idea: Idea }): ReactNode {
               <Txt variant="title" selectable>
                 {idea.text}
               </Txt>
-              <IdeaTags idea={idea} withoutPlace />
+              <IdeaTags idea={idea} onItsPage />
               {idea.placeName ? <ListRow last icon="location-outline" title={idea.placeName} /> : null}
               <SectionLabel>{plural(likeCount, 'like')}</SectionLabel>
             </View>

@@ -5,6 +5,7 @@ import { Field } from '@/components/ui/Field';
 import { Footer } from '@/components/ui/Footer';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Inline } from '@/components/ui/Inline';
+import { useShortWindow } from '@/components/ui/useShortWindow';
 import { radius, space } from '@/constants/theme';
 import { EntryNotice } from './EntryNotice';
 import { PreviewSheet } from './PreviewSheet';
@@ -24,6 +25,8 @@ export function QuickAdd(props: ListProps): ReactNode {
   // A browser's field does not grow with its text.
   const isLong = entry.text.length > ONE_LINE_OF_TEXT || entry.text.includes('\n');
   const isQueried = entry.notice !== null && entry.text !== '';
+  // In a short window the chip would take the place of a row, so it comes with the first letter.
+  const isResting = useShortWindow() && entry.text === '' && !entry.isMine;
 
   function toggleMine(): void {
     entry.toggleMine();
@@ -44,7 +47,7 @@ export function QuickAdd(props: ListProps): ReactNode {
     <Footer>
       <View style={styles.above}>
         {entry.notice && <EntryNotice notice={entry.notice} onAction={act} />}
-        {!isQueried && (
+        {!isQueried && !isResting && (
           <Inline>
             <Chip
               role="checkbox"

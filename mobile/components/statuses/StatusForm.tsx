@@ -61,12 +61,13 @@ export function StatusForm({ current }: { current: OwnStatus | null }): ReactNod
   return (
     <FormPage title="Set status" submitLabel="Share status" dirty={dirty} error={error} onSubmit={share}>
       <View style={styles.choice}>
-        <Field label="Emoji" autoCorrect={false} selectTextOnFocus {...emoji} />
+        <Field label="Emoji" autoCorrect={false} selectTextOnFocus style={styles.emoji} {...emoji} />
         <ChipRow scrolls role="radiogroup" label="Quick picks">
           {QUICK_EMOJI.map((each) => (
             <Chip
               key={each}
               label={each}
+              large
               selected={each === emoji.value}
               onPress={() => emoji.onChangeText(each)}
             />
@@ -98,4 +99,7 @@ export function StatusForm({ current }: { current: OwnStatus | null }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ choice: { gap: space.tight } });
+const styles = StyleSheet.create({
+  emoji: { fontSize: 28, paddingVertical: space.tight },
+  choice: { gap: space.tight },
+});

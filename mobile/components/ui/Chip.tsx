@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { palette, radius } from '@/constants/theme';
+import { RevealChipContext } from './chipScroll';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -14,19 +15,50 @@ interface Props extends TapProps {
   icon?: IconName;
   leading?: ReactNode;
   grow?: boolean;
+  /** For an emoji on its own. */
+  large?: boolean;
 }
 
-export function Chip({ label, selected, light, icon, leading, grow, role, ...props }: Props): ReactNode {
+export function Chip({
+  label,
+  selected,
+  light,
+  icon,
+  leading,
+  grow,
+  large,
+  role,
+  ...props
+}: Props): ReactNode {
+  const reveal = use(RevealChipContext);
+  const [place, setPlace] = useState<LayoutRectangle>();
+  useEffect(() => {
+    if (selected && place) reveal?.(place);
+  }, [selected, place, reveal]);
+
   const tone = selected ? 'card' : 'ink';
   const ownRole = role ?? (selected === undefined ? 'button' : 'radio');
   const state =
     ownRole === 'tab' ? { 'aria-selected': selected } : ownRole !== 'button' && { 'aria-checked': selected };
   return (
-    <Tap role={ownRole} {...state} style={[styles.target, grow && styles.grow]} {...props}>
-      <View style={[styles.pill, light && styles.light, selected && styles.selected]}>
+    <Tap
+      role={ownRole}
+      {...state}
+      onLayout={reveal ? ({ nativeEvent }) => setPlace(nativeEvent.layout) : undefined}
+      style={[styles.target, grow && styles.grow]}
+      {...props}
+    >
+      <View
+        style={[
+          styles.pill,
+          (grow || large || ownRole === 'tab') && styles.snug,
+          light && styles.light,
+          selected && styles.selected,
+        ]}
+      >
         {leading}
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Txt variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
+        <Txt variant={large ? 'title' : 'chip'} tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Txt>
       </View>
@@ -36,7 +68,7 @@ export function Chip({ label, selected, light, icon, leading, grow, role, ...pro
 
 const styles = StyleSheet.create({
   // The pill is slimmer than its target, which also spaces wrapped rows.
-  target: { maxWidth: '100%', paddingVertical: 3 },
+  target: { maxWidth: '100%', paddingVertical: 3, borderRadius: radius.pill },
   grow: { flexGrow: 1, flexBasis: 0 },
   pill: {
     minHeight: 38,
@@ -48,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: palette.field,
   },
+  snug: { paddingHorizontal: 12 },
   light: { backgroundColor: palette.card },
   selected: { backgroundColor: palette.ink },
   label: { flexShrink: 1 },

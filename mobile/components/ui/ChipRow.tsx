@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type Role } from 'react-native';
+import { StyleSheet, View, type Role } from 'react-native';
 import { space } from '@/constants/theme';
+import { ChipScroller } from './ChipScroller';
 
 interface Props {
   children: ReactNode;
@@ -20,22 +21,11 @@ export function ChipRow({ children, scrolls, role, label }: Props): ReactNode {
       {children}
     </View>
   );
-  if (!scrolls) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return scrolls ? <ChipScroller>{chips}</ChipScroller> : chips;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.tight },
   wraps: { flexWrap: 'wrap' },
-  inset: { paddingHorizontal: space.gutter },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  inset: { columnGap: 6, paddingHorizontal: space.gutter },
 });

@@ -6,6 +6,7 @@ import { AuthorPill, type Author } from './AuthorPill';
 import { IconDisc } from './IconDisc';
 import { Inline } from './Inline';
 import { Txt } from './Txt';
+import { useShortWindow } from './useShortWindow';
 
 interface Props {
   author: Author;
@@ -18,18 +19,32 @@ interface Props {
 }
 
 export function DetailHeader({ author, title, back = true, action, children }: Props): ReactNode {
+  const isShort = useShortWindow();
   return (
     <View style={styles.header}>
       <Inline spread>
-        <View style={styles.side}>
+        <View style={!isShort && styles.side}>
           {back && <IconDisc icon="chevron-back" label="Back" onPress={goBack} />}
         </View>
-        <AuthorPill {...author} />
+        {isShort ? (
+          <View style={styles.words}>
+            <Txt role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </Txt>
+            <Txt variant="meta" tone="mutedOnPage" numberOfLines={1}>
+              {author.caption} · {author.name ?? author.person.displayName}
+            </Txt>
+          </View>
+        ) : (
+          <AuthorPill {...author} />
+        )}
         <View style={styles.side}>{action}</View>
       </Inline>
-      <Txt variant="heading" numberOfLines={2} style={styles.title}>
-        {title}
-      </Txt>
+      {!isShort && (
+        <Txt variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Txt>
+      )}
       {children}
     </View>
   );
@@ -38,5 +53,6 @@ export function DetailHeader({ author, title, back = true, action, children }: P
 const styles = StyleSheet.create({
   header: { gap: 6, paddingHorizontal: space.gutter, paddingBottom: space.gap },
   side: { minWidth: MIN_TARGET },
+  words: { flex: 1 },
   title: { marginTop: 6 },
 });

@@ -20,12 +20,13 @@ export function EmptyState({
       <Txt variant="row" tone="mutedOnPage" style={styles.text}>
         {text}
       </Txt>
-      {children}
+      {children ? <View style={styles.steps}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: space.gap, paddingHorizontal: space.gutter, paddingVertical: 40 },
+  steps: { maxWidth: '100%', gap: space.tight },
   text: { textAlign: 'center' },
 });

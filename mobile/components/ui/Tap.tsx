@@ -1,16 +1,33 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TARGET } from '@/constants/theme';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** React Native for Web presses only buttons on Space, which is also the key for a checkbox, radio, switch or tab. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
+const SPACE_KEY = Platform.OS === 'web' && { onKeyDown: pressOnSpace };
+
 /** Anything that can be tapped: a full-size target that shows that it was pressed. */
-export function Tap({ style, disabled, ...props }: TapProps): ReactNode {
+export function Tap({ role = 'button', style, disabled, ...props }: TapProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && SPACE_KEY)}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
