@@ -13,12 +13,19 @@ type ProviderOutcome =
 export async function askProvider({
   nonce,
   clientId,
+  issuer,
   authorizationEndpoint,
 }: Answer<'POST /auth/social/nonce'>): Promise<ProviderOutcome> {
   // On the web Expo builds it from the origin alone, without the app's base path.
   const redirectUri = makeRedirectUri({ path: `${Platform.OS === 'web' ? 'app/' : ''}sign-in-return` });
-  const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid'], extraParams: { nonce } });
-  const result = await request.promptAsync({ authorizationEndpoint });
+  // Expo appends `?…` even to an address that has a query, so the provider's own goes with our parameters.
+  const { origin, pathname, searchParams } = new URL(authorizationEndpoint);
+  const extraParams = { ...Object.fromEntries(searchParams), nonce };
+  const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid'], extraParams });
+  const result = await request.promptAsync({ authorizationEndpoint: origin + pathname });
+  // All providers share the redirect URI, and one's code must not be handed to another (RFC 9207).
+  if (result.type === 'success' && (result.params.iss ?? issuer) !== issuer)
+    return { type: 'refused', reason: 'issuer_mismatch' };
   if (result.type === 'success')
     return {
       type: 'code',

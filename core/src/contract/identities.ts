@@ -17,7 +17,12 @@ export const identityRoutes = {
   'POST /auth/social/nonce': {
     summary: "Start a social sign-in: a single-use nonce, and where the provider's page is",
     body: z.object({ provider }),
-    answer: z.object({ nonce: z.string(), clientId: z.string(), authorizationEndpoint: z.string() }),
+    answer: z.object({
+      nonce: z.string(),
+      clientId: z.string(),
+      issuer: z.string(),
+      authorizationEndpoint: z.string(),
+    }),
   },
   'POST /auth/social/token': {
     summary: "Trade the provider's code for its ID token, which can take the server's client secret",

@@ -47,7 +47,7 @@ test('turning bring lists off drops the reminder, and deleting the account empti
   await expect(maya.get('/me')).rejects.toThrow('401');
 });
 
-test("a provider's code counts only with the state that we sent, and backing out is no error", async () => {
+test("a provider's code counts only with our state and its own issuer, and backing out is no error", async () => {
   const answer = (query) => {
     openAuthSessionAsync.mockImplementationOnce(async (url, returnUrl) => ({
       type: 'success',
@@ -56,11 +56,21 @@ test("a provider's code counts only with the state that we sent, and backing out
     return askProvider({
       nonce: 'n',
       clientId: 'app',
-      authorizationEndpoint: 'https://id.example/authorize',
+      issuer: 'https://id.example',
+      authorizationEndpoint: 'https://id.example/authorize?policy=members',
     });
   };
   expect(await answer((state) => `code=c&state=${state}`)).toMatchObject({
     grant: { code: 'c', redirectUri: 'socialplans://sign-in-return' },
+  });
+  expect(Object.fromEntries(new URL(openAuthSessionAsync.mock.lastCall[0]).searchParams)).toMatchObject({
+    policy: 'members',
+    nonce: 'n',
+    code_challenge_method: 'S256',
+  });
+  expect(await answer((state) => `code=c&state=${state}&iss=https://other.example`)).toEqual({
+    type: 'refused',
+    reason: 'issuer_mismatch',
   });
   expect(await answer(() => 'code=c&state=other')).toEqual({ type: 'refused', reason: 'state_mismatch' });
   expect(await answer((state) => `error=access_denied&state=${state}`)).toEqual({ type: 'closed' });

@@ -2,20 +2,23 @@ import type { ParsedBody } from '@social-plans/core/contract';
 import type { JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import { Refusal, signedOut } from '../http/refusals';
-import type { Provider } from './providerSettings';
+import { HTTPS_OR_LOOPBACK, type Provider } from './providerSettings';
 
 // Well inside the 15 s that the app waits, even when a sign-in takes two requests.
 const PROVIDER_WAIT_MS = 6000;
 const CLOCK_SKEW_SECONDS = 30;
 
-const endpoint = z.url({ protocol: /^https?$/ });
+const endpoint = z.url().regex(HTTPS_OR_LOOPBACK, 'must be https://');
 const discoveryDocument = z.object({
   issuer: z.string(),
   authorization_endpoint: endpoint,
   token_endpoint: endpoint,
   jwks_uri: endpoint,
+  token_endpoint_auth_methods_supported: z.array(z.string()).default([]),
 });
 const tokenAnswer = z.object({ id_token: z.string(), error: z.string() }).partial();
+// OpenID Connect Core 2: at most 255 ASCII characters.
+const subjectClaim = z.string().regex(/^[ -~]{1,255}$/);
 
 type Discovery = z.output<typeof discoveryDocument> & { keys: JWTVerifyGetKey };
 const discovered = new WeakMap<Provider, Discovery>();
@@ -62,19 +65,34 @@ export async function discover(provider: Provider): Promise<Discovery> {
   return { ...document, keys };
 }
 
+/** HTTP Basic is the default of OpenID Connect Core 9. Some providers, such as Apple, read only the body. */
+function clientAuthentication(
+  { clientId, clientSecret }: Provider,
+  { token_endpoint_auth_methods_supported: methods }: Discovery,
+): { headers?: Record<string, string>; fields?: Record<string, string> } {
+  if (!clientSecret) return {};
+  if (methods.includes('client_secret_post') && !methods.includes('client_secret_basic'))
+    return { fields: { client_secret: clientSecret } };
+  const pair = [clientId, clientSecret].map(encodeURIComponent).join(':');
+  return { headers: { authorization: `Basic ${btoa(pair)}` } };
+}
+
 export async function exchangeCode(
   provider: Provider,
   { code, codeVerifier, redirectUri }: ParsedBody<'POST /auth/social/token'>,
 ): Promise<string> {
-  const { id_token, error } = await ask(provider, (await discover(provider)).token_endpoint, tokenAnswer, {
+  const discovery = await discover(provider);
+  const { headers, fields } = clientAuthentication(provider, discovery);
+  const { id_token, error } = await ask(provider, discovery.token_endpoint, tokenAnswer, {
     method: 'POST',
+    headers,
     body: new URLSearchParams({
       grant_type: 'authorization_code',
       code,
       code_verifier: codeVerifier,
       redirect_uri: redirectUri,
       client_id: provider.clientId,
-      ...(provider.clientSecret && { client_secret: provider.clientSecret }),
+      ...fields,
     }),
   });
   if (id_token) return id_token;
@@ -105,13 +123,16 @@ export async function verifyIdToken(
   const { payload } = await jwtVerify(idToken, keyFor, {
     issuer,
     audience: provider.clientId,
-    requiredClaims: ['exp'],
+    requiredClaims: ['exp', 'iat'],
     currentDate: new Date(now),
     clockTolerance: CLOCK_SKEW_SECONDS,
   }).catch((error: unknown) => {
     throw error instanceof Refusal ? error : notAccepted(provider);
   });
-  const { sub, nonce, azp = provider.clientId } = payload;
-  if (!sub || typeof nonce !== 'string' || azp !== provider.clientId) throw notAccepted(provider);
-  return { issuer, subject: sub, nonce };
+  // A token that is also for other audiences must name us as the one who asked for it.
+  const { nonce, aud, azp = aud } = payload;
+  const subject = subjectClaim.safeParse(payload.sub).data;
+  const isOurs = [azp].flat().every((party) => party === provider.clientId);
+  if (!subject || typeof nonce !== 'string' || !isOurs) throw notAccepted(provider);
+  return { issuer, subject, nonce };
 }

@@ -9,7 +9,7 @@ export interface Provider extends SignInProvider {
 
 const VARIABLE = /^OIDC_([A-Z0-9_]{1,64}?)_(ISSUER|CLIENT_ID|CLIENT_SECRET|LABEL|PLATFORMS)$/;
 // Whoever can change the provider's answers on the way can sign in as anyone.
-const HTTPS_OR_LOOPBACK = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
+export const HTTPS_OR_LOOPBACK = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
 const NOT_AN_ISSUER = "must be the provider's https:// issuer URL";
 
 const providerVariables = z.object({

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { MINUTE } from '@social-plans/core';
 import { SignJWT, UnsecuredJWT } from 'jose';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { readSettings } from '../settings';
 import { CLIENT_ID, startProvider } from '../testing/signInServers';
 import { testWorld } from '../testing/world';
@@ -71,9 +71,9 @@ test("a code becomes an ID token with its own verifier only, and the server's se
     });
   };
   let sent;
-  town.service.once('beforeResponse', (_answer, request) => (sent = request.body));
+  town.service.once('beforeResponse', (_answer, request) => (sent = request.headers.authorization));
   const { body } = await trade('v'.repeat(43));
-  expect(sent.client_secret).toBe('only the server knows');
+  expect(sent).toBe(`Basic ${btoa(`${CLIENT_ID}:only%20the%20server%20knows`)}`);
   expect((await signIn(body.idToken)).status).toBe(200);
   expect((await trade('w'.repeat(43))).status).toBe(401);
 });
@@ -123,6 +123,10 @@ describe('an ID token gets 401', () => {
     ['from another issuer', () => idToken({ iss: other.issuer.url })],
     ['for another audience', () => idToken({ aud: 'another-app' })],
     ['that another app asked for', () => idToken({ aud: [CLIENT_ID, 'another-app'], azp: 'another-app' })],
+    ['that is also for another app and names no asker', () => idToken({ aud: [CLIENT_ID, 'another-app'] })],
+    ['without its time of issue', () => idToken({ iat: undefined })],
+    ['whose subject is no text', () => idToken({ sub: { id: 1 } })],
+    ['whose subject holds a NUL', () => idToken({ sub: 'a\0b' })],
     ['with a nonce that we did not issue', () => idToken({ nonce: 'made-up' })],
     ['without a nonce', () => idToken({ nonce: undefined })],
     ['without a subject', () => idToken({ sub: undefined })],
@@ -154,6 +158,59 @@ describe('an ID token gets 401', () => {
     const token = await idToken();
     world.advance(30 * MINUTE);
     expect((await signIn(token)).status).toBe(401);
+  });
+});
+
+test('a token for several audiences counts when we asked for it, and the clocks may differ a little', async () => {
+  const exp = Math.floor(world.now() / 1000) - 5;
+  expect((await signIn(await idToken({ aud: [CLIENT_ID, 'api'], azp: CLIENT_ID, exp }))).status).toBe(200);
+});
+
+describe('what a provider publishes', () => {
+  afterEach(async () => {
+    vi.restoreAllMocks();
+    await world.restart();
+  });
+
+  async function publish(changes) {
+    await world.restart();
+    const url = `${town.issuer.url}/.well-known/openid-configuration`;
+    const send = fetch;
+    const document = { ...(await (await send(url)).json()), ...changes };
+    return vi
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (to, request) => (to === url ? Response.json(document) : send(to, request)));
+  }
+
+  test('one that reads the secret only from the body gets it there', async () => {
+    const requests = await publish({ token_endpoint_auth_methods_supported: ['client_secret_post'] });
+    const grant = {
+      provider: 'town',
+      code: 'c',
+      codeVerifier: 'v'.repeat(43),
+      redirectUri: 'socialplans://',
+    };
+    await world.anonymous.send('POST', '/auth/social/token', grant);
+    const [, { body, headers }] = requests.mock.calls.find(([to]) => to === `${town.issuer.url}/token`);
+    expect([body.get('client_secret'), headers]).toEqual(['only the server knows', undefined]);
+  });
+
+  test('a sign-in page on plain HTTP is refused', async () => {
+    await publish({ authorization_endpoint: 'http://id.example.org/authorize' });
+    expect((await world.anonymous.send('POST', '/auth/social/nonce', { provider: 'town' })).status).toBe(503);
+  });
+
+  test('a new signing key is picked up without a restart', async () => {
+    const signedWith = async (kid) => {
+      const claims = { ...(await goodClaims()), iss: other.issuer.url };
+      const scopesOrTransform = (_header, payload) => Object.assign(payload, claims);
+      return (await signIn(await other.issuer.buildToken({ kid, scopesOrTransform }), 'other')).status;
+    };
+    expect(await signedWith('first')).toBe(200);
+    await other.issuer.keys.generate('RS256', { kid: 'second' });
+    // jose fetches the keys at most every 30 s.
+    vi.spyOn(Date, 'now').mockReturnValue(Date.now() + MINUTE);
+    expect(await signedWith('second')).toBe(200);
   });
 });
 

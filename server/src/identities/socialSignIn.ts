@@ -60,10 +60,11 @@ export const socialSignIn: Handler[] = [
     limits,
     async run(services, { body }) {
       const provider = providerNamed(services, body.provider);
-      const { authorization_endpoint } = await discover(provider);
+      const { issuer, authorization_endpoint } = await discover(provider);
       return {
         nonce: await inTransaction(services, issueNonce),
         clientId: provider.clientId,
+        issuer,
         authorizationEndpoint: authorization_endpoint,
       };
     },
