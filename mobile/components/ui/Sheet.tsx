@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants/theme';
 import { footerSlot } from './footerSlot';
@@ -15,6 +15,8 @@ import { SheetInput } from './SheetInput';
 import { TextInputContext } from './textInput';
 
 const SHEET_INPUT = { Input: SheetInput };
+// Without it the sheet's drag also takes sideways swipes on Android, and a row of chips in it cannot scroll.
+const DRAG_STARTS_AFTER: [number, number] = [-10, 10];
 
 function backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
@@ -29,18 +31,28 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
+    const shown = modal.current;
     mounted.current = true;
-    modal.current?.present();
-    return () => void (mounted.current = false);
+    // A sheet rises only for its own inputs, and would open behind the page's keyboard.
+    Keyboard.dismiss();
+    shown?.present();
+    return () => {
+      mounted.current = false;
+      // Unmounting alone leaves a sheet on the screen for good if it has not begun to slide in.
+      shown?.dismiss();
+    };
   }, []);
 
+  // Android asks the newest listener first, so listening anew would put this sheet before one that lies over it.
+  const closeOnBack = useRef(onClose);
+  useEffect(() => void (closeOnBack.current = onClose), [onClose]);
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeOnBack.current();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   useEffect(() => {
     slot.fill(
@@ -60,6 +72,7 @@ export function Sheet({ footer, ...content }: SheetProps): ReactNode {
       backdropComponent={backdrop}
       footerComponent={slot.Pinned}
       backgroundStyle={styles.sheet}
+      activeOffsetY={DRAG_STARTS_AFTER}
       // The library also reports the end of the slide that follows unmounting, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}
     >

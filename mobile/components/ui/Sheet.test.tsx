@@ -1,0 +1,37 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { render, screen } from '@testing-library/react-native';
+import { BackHandler, Keyboard } from 'react-native';
+import { Sheet } from './Sheet';
+
+jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ top: 0, bottom: 0 }) }));
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a sheet puts the page's keyboard away, and is dismissed when it unmounts", () => {
+  const hideKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const dismiss = jest.spyOn(BottomSheetModal.prototype, 'dismiss');
+  render(<Sheet title="Edit" onClose={jest.fn()} />);
+  expect(hideKeyboard).toHaveBeenCalled();
+  expect(dismiss).not.toHaveBeenCalled();
+  screen.unmount();
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test('the back button closes the upper sheet, also after the lower one was drawn again', () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const closeUpper = jest.fn();
+  const both = (closeLower) => (
+    <>
+      <Sheet title="Lower" onClose={closeLower} />
+      <Sheet title="Upper" onClose={closeUpper} />
+    </>
+  );
+  render(both(jest.fn()));
+  screen.rerender(both(jest.fn()));
+  expect([...listeners].at(-1)()).toBe(true);
+  expect(closeUpper).toHaveBeenCalledTimes(1);
+});
