@@ -29,7 +29,10 @@ interface NativeProjects {
     entitlements: object;
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: boolean }; UIBackgroundModes?: [] };
   };
-  android: { manifest: { manifest: Record<'uses-permission' | 'application', ManifestTags> } };
+  android: {
+    manifest: { manifest: Record<'uses-permission' | 'application', ManifestTags> };
+    gradleProperties: { key?: string }[];
+  };
 }
 
 /** Gradle merges each library's manifest into the app's. */
@@ -43,9 +46,13 @@ function askedByAndroidLibraries(): string[] {
     .map((match) => match[1]!);
 }
 
+function projectsFor(SERVER_URL: string): NativeProjects {
+  return JSON.parse(runExpo(['config', '--type', 'introspect', '--json'], { SERVER_URL }))._internal
+    .modResults;
+}
+
 function checkPermissions(): void {
-  const config = JSON.parse(runExpo(['config', '--type', 'introspect', '--json']));
-  const { ios, android }: NativeProjects = config._internal.modResults;
+  const { ios, android } = projectsFor('https://plans.example.org');
 
   const askedOnIos = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(askedOnIos.sort(), IOS_PERMISSIONS);
@@ -59,6 +66,13 @@ function checkPermissions(): void {
   for (const { $ } of tags) if ($['tools:node'] === 'remove') askedOnAndroid.delete($['android:name']!);
   assert.deepEqual([...askedOnAndroid].sort(), ANDROID_PERMISSIONS.toSorted());
   assert.notEqual(application[0]!.$['android:usesCleartextTraffic'], 'true');
+  assert.ok(android.gradleProperties.some(({ key }) => key === 'AsyncStorage_db_size_in_MB'));
+}
+
+function checkPlainHttp(): void {
+  const { ios, android } = projectsFor('http://plans.local:4400');
+  assert.ok('NSLocalNetworkUsageDescription' in ios.infoPlist);
+  assert.equal(android.manifest.manifest.application[0]!.$['android:usesCleartextTraffic'], 'true');
 }
 
 function exportFor(platform: string): void {
@@ -74,6 +88,7 @@ function exportFor(platform: string): void {
 }
 
 checkPermissions();
+checkPlainHttp();
 console.log('The app asks only for location while in use, the photo library and notifications.');
 for (const platform of ['ios', 'android']) {
   console.log(`Bundling for ${platform}…`);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -5,6 +6,7 @@ import type { PushMessage } from './pushGateway';
 import type { Reminder } from './reminders';
 
 const CHANNEL = 'reminders';
+const ASKED_KEY = 'askedToNotify';
 
 /** Loaded on first use, and never in Expo Go on Android, where importing it throws. */
 function library(): typeof ExpoNotifications | null {
@@ -48,14 +50,16 @@ export async function devicePushToken(): Promise<string | null> {
 /** Asks once, at the moment when I first bring something. */
 async function mayNotify(notifications: typeof ExpoNotifications, mayAsk: boolean): Promise<boolean> {
   // Android shows its prompt only to an app that has a channel.
-  await notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Reminders',
-    importance: notifications.AndroidImportance.DEFAULT,
-  });
-  const { granted, status } = await notifications.getPermissionsAsync();
-  return mayAsk && status === 'undetermined'
-    ? (await notifications.requestPermissionsAsync()).granted
-    : granted;
+  if (Platform.OS === 'android')
+    await notifications.setNotificationChannelAsync(CHANNEL, {
+      name: 'Reminders',
+      importance: notifications.AndroidImportance.DEFAULT,
+    });
+  // From Android 13 the status is "denied" before the first prompt too, so it cannot say whether we have asked.
+  const { granted, canAskAgain } = await notifications.getPermissionsAsync();
+  if (granted || !mayAsk || !canAskAgain || (await AsyncStorage.getItem(ASKED_KEY))) return granted;
+  await AsyncStorage.setItem(ASKED_KEY, 'yes');
+  return (await notifications.requestPermissionsAsync()).granted;
 }
 
 /** Makes these the only notifications that are scheduled. */

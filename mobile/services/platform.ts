@@ -11,7 +11,8 @@ export const serverUrl: string =
   Constants.expoConfig?.extra?.serverUrl ?? `http://${devHost}:${DEFAULT_PORT}`;
 
 export const secret: Device['secret'] = {
-  get: () => SecureStore.getItemAsync(SESSION_KEY),
+  // Android throws when its keystore cannot decrypt the entry. Signing in again replaces it.
+  get: () => SecureStore.getItemAsync(SESSION_KEY).catch(() => null),
   set: (value) => SecureStore.setItemAsync(SESSION_KEY, value),
   remove: () => SecureStore.deleteItemAsync(SESSION_KEY),
 };

@@ -1,7 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { fireTestPush, pushGateway } from './pushGateway';
 import { plannedReminders, scheduleReminders } from './reminders';
 
-const mockPhone = { status: 'undetermined', scheduled: [], prompts: 0 };
+// What each platform's module reports before its first prompt.
+const UNASKED = { status: Platform.OS === 'android' ? 'denied' : 'undetermined', canAskAgain: true };
+const mockPhone = { ...UNASKED, answer: 'granted', scheduled: [], prompts: 0 };
 // Jest's Android preset passes for Expo Go, where notifications are off.
 jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
@@ -9,10 +13,10 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationChannelAsync: async () => null,
   addNotificationReceivedListener: () => ({ remove() {} }),
-  getPermissionsAsync: async () => ({ status: mockPhone.status, granted: mockPhone.status === 'granted' }),
+  getPermissionsAsync: async () => ({ ...mockPhone, granted: mockPhone.status === 'granted' }),
   async requestPermissionsAsync() {
-    Object.assign(mockPhone, { status: 'granted', prompts: mockPhone.prompts + 1 });
-    return { granted: true };
+    Object.assign(mockPhone, { status: mockPhone.answer, prompts: mockPhone.prompts + 1 });
+    return { granted: mockPhone.answer === 'granted' };
   },
   cancelAllScheduledNotificationsAsync: async () => void (mockPhone.scheduled = []),
   scheduleNotificationAsync: async ({ content, trigger }) =>
@@ -30,7 +34,8 @@ const remind = (bag, events = []) =>
 
 beforeEach(async () => {
   await remind([]);
-  Object.assign(mockPhone, { status: 'undetermined', prompts: 0 });
+  await AsyncStorage.clear();
+  Object.assign(mockPhone, UNASKED, { answer: 'granted', prompts: 0 });
 });
 
 test('one reminder follows my claim and the event, and goes with the claim', async () => {
@@ -60,9 +65,10 @@ test('only the host is reminded of what is still needed, and is not asked for pe
 });
 
 test('someone who refused notifications is not asked again', async () => {
-  mockPhone.status = 'denied';
+  mockPhone.answer = 'denied';
   await remind(withIce(1));
-  expect(mockPhone).toMatchObject({ prompts: 0, scheduled: [] });
+  await remind(withIce(2));
+  expect(mockPhone).toMatchObject({ prompts: 1, scheduled: [] });
 });
 
 test('a test push reaches a handler until it stops listening', () => {
