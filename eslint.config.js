@@ -23,6 +23,41 @@ const SCHEMAS = {
   message: 'Take only types from the contract, which keeps zod out of the app.',
 };
 
+// Hermes 0.14 with Expo's polyfills. Node and Chromium have all of these, so no test would miss them.
+const NOT_IN_HERMES = {
+  '': 'toSorted isWellFormed toWellFormed union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom formatToParts formatRange throwIfAborted',
+  Object: 'groupBy',
+  Map: 'groupBy',
+  Array: 'fromAsync',
+  Promise: 'withResolvers try',
+  RegExp: 'escape',
+  AbortSignal: 'timeout any abort',
+  Intl: 'DisplayNames DurationFormat ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf',
+};
+const MISSING = "Phones lack this: it is not in Hermes or in Expo's polyfills.";
+const ITERATOR =
+  'CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])';
+const HERMES_RULES = {
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(NOT_IN_HERMES).flatMap(([object, properties]) =>
+      properties.split(' ').map((property) => ({ ...(object && { object }), property, message: MISSING })),
+    ),
+  ],
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'Iterator', 'FinalizationRegistry', 'Temporal'].map((name) => ({ name, message: MISSING })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: MISSING },
+    {
+      selector: `MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > ${ITERATOR}.object`,
+      message: 'Iterators have no methods in Hermes. Spread it into an array first.',
+    },
+  ],
+};
+
 export default defineConfig([
   {
     ignores: ['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/', 'mobile/ios/', 'mobile/android/'],
@@ -55,6 +90,12 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: [...TESTS, 'core/src/contract/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['core/**/*.ts', 'mobile/**/*.{ts,tsx}'],
+    // Only the server loads the last two.
+    ignores: [...TESTS, '**/*.web.*', 'mobile/web/**', 'core/src/contract/**', 'core/src/placeList.ts'],
+    rules: HERMES_RULES,
   },
   forbidImports(['core/**/*.ts'], [APP, SERVER, SCHEMAS]),
   forbidImports(['core/src/contract/**'], [APP, SERVER]),
