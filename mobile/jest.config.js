@@ -2,6 +2,8 @@ const preset = require('jest-expo/jest-preset');
 
 const [untransformed, ...otherIgnores] = preset.transformIgnorePatterns;
 const SHIPPED_AS_MODULES = 'immer|react-redux|color|@shopify/flash-list|standard-navigation';
+// As in a release, only the Paper components that are imported get loaded.
+const BABEL_PLUGINS = ['react-native-paper/babel', require.resolve('./testing/importAsRequire')];
 
 module.exports = {
   testTimeout: 120_000,
@@ -14,7 +16,12 @@ module.exports = {
     // renderRouter turns on fake timers. The store would keep the fake queueMicrotask, and clearing a fake
     // immediate later stalls Node's real ones.
     fakeTimers: { doNotFake: ['queueMicrotask', 'setImmediate', 'clearImmediate'] },
-    resolver: './testing/resolver.js',
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform }, plugins: BABEL_PLUGINS },
+      ],
+    },
     setupFilesAfterEnv: ['./testing/setup.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^react-native-maps$': '<rootDir>/testing/maps.tsx' },
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`), ...otherIgnores],

@@ -9,6 +9,10 @@ export { befriend, evening, hostEvent, PASSWORD } from '../../server/src/testing
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// A real server changes these screens at moments of its own, which no act() can enclose. The tests wait for what
+// they expect instead.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 export const member = (name, profile?) => signUp(serverUrl, name, profile);
 
 /** Starts the whole app on a page, signed in as this person or, with null, signed out. */

@@ -22,6 +22,7 @@ jest.mock('@/services/platform', () => ({
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
+    __esModule: true,
     getItemAsync: async (key) => secrets.get(key) ?? null,
     setItemAsync: async (key, value) => void secrets.set(key, value),
     deleteItemAsync: async (key) => void secrets.delete(key),
@@ -52,9 +53,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-// jest-expo's iOS stand-in answers these with undefined.
+// A phone on which notifications are turned off.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => null,
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   getLastNotificationResponse: () => null,
+  cancelAllScheduledNotificationsAsync: async () => undefined,
+  addNotificationReceivedListener: () => ({ remove() {} }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
+
+// Only the sheet and the keyboard controller animate, and both have stand-ins. Its own mock loads 300 modules.
+jest.mock('react-native-reanimated', () => ({}));
+
+// Otherwise every icon waits for its font, and draws itself again.
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { befriend, hostEvent, member, openApp } from '@/testing/app';
 
 test('one tap claims and marks me going, and a lost claim reads "Already claimed"', async () => {
@@ -31,4 +31,22 @@ test('one tap claims and marks me going, and a lost claim reads "Already claimed
   expect(screen.getByText('Not confirmed yet')).toBeOnTheScreen();
   expect(await screen.findByText(/Already claimed: Cake\. Maya has it/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('You: Cake')).not.toBeOnTheScreen();
+});
+
+test('a note left in the item sheet is offered back, and then goes with the claim', async () => {
+  const maya = await member('Maya');
+  const { id } = await hostEvent(maya);
+  await maya.post(`/events/${id}/bring-items`, { items: [{ label: 'Main dish' }] });
+  await openApp(maya, `/event/${id}?tab=bring`);
+  fireEvent.press(await screen.findByText('Main dish'));
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'lasagne');
+  fireEvent.press(screen.getByLabelText('Close'));
+  fireEvent.press(await screen.findByText('Go back'));
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('lasagne');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Claim' }).at(-1));
+  await waitFor(async () => {
+    const { items } = await maya.get(`/events/${id}/bring-items`);
+    expect(items[0].claims).toMatchObject([{ userId: maya.id, note: 'lasagne' }]);
+  });
 });
