@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+// On a cold cache compiling the app is slow, and here it does not count against a test's time.
+import '@/app/_layout';
 import { hideToast } from '@/components/ui/toast';
 import { secret, serverUrl } from '@/services/platform';
 import { signUp } from '../../server/src/testing/remote';
