@@ -1,10 +1,14 @@
 import type { WriteContext } from '../http/context';
-import { hintIdeaChanged, ideaAsAuthor, type IdeaRow } from './access';
+import { Refusal } from '../http/refusals';
+import { hintIdeaChanged, ideaAsAuthor } from './access';
 
-/** Takes my idea off the feeds, because it has become a plan. */
-export async function convertIdea(ctx: WriteContext, ideaId: string): Promise<IdeaRow> {
-  const idea = await ideaAsAuthor(ctx, ideaId);
+/** Takes my idea off the feeds, because it has become a plan. Returns its id, or null if it is gone. */
+export async function convertIdea(ctx: WriteContext, ideaId: string): Promise<string | null> {
+  const idea = await ideaAsAuthor(ctx, ideaId).catch((error: unknown) => {
+    if (!(error instanceof Refusal && error.status === 404)) throw error;
+  });
+  if (!idea) return null;
   await ctx.db.updateTable('ideas').set({ state: 'converted' }).where('id', '=', idea.id).execute();
   await hintIdeaChanged(ctx, idea);
-  return { ...idea, state: 'converted' };
+  return idea.id;
 }

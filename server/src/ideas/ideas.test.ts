@@ -246,10 +246,19 @@ describe('making it a plan', () => {
     const [maya, sam] = await world.friends('Maya', 'Sam');
     const idea = await post(maya);
     expect((await propose(sam, idea)).status).toBe(403);
+    expect((await propose(await world.member('Stranger'), idea)).body.ideaId).toBeNull();
+    expect(await feedIds(sam)).toEqual([idea.id]);
     expect((await propose(maya, idea)).body.ideaId).toBe(idea.id);
     expect(await feedIds(sam)).toEqual([]);
     expect((await sam.get(`/ideas/${idea.id}`)).state).toBe('converted');
     expect((await sam.send('PUT', `/ideas/${idea.id}/like`)).body.error.code).toBe('idea_converted');
+  });
+
+  test('a plan that was made offline is saved although its idea has been deleted', async () => {
+    const maya = await world.member('Maya');
+    const idea = await post(maya);
+    await maya.delete(`/ideas/${idea.id}`);
+    expect((await propose(maya, idea)).body).toMatchObject({ title: 'Camping', ideaId: null });
   });
 
   test('a plan that was made offline is saved although its idea has expired', async () => {

@@ -96,10 +96,10 @@ export const planHandlers: Handler[] = [
       if (earlier?.organizerId === me.id) return describePlan(ctx, earlier);
       await requireRoom(ctx);
       const invited = await onlyFriends(ctx, inviteeIds);
-      if (fields.ideaId) await convertIdea(ctx, fields.ideaId);
+      const ideaId = fields.ideaId ? await convertIdea(ctx, fields.ideaId) : null;
       const plan = await ctx.db
         .insertInto('plans')
-        .values({ ...fields, id, organizerId: me.id, createdAt: ctx.now })
+        .values({ ...fields, id, ideaId, organizerId: me.id, createdAt: ctx.now })
         .returningAll()
         .executeTakeFirstOrThrow();
       await ctx.db

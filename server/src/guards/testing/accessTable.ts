@@ -137,8 +137,11 @@ export const ACCESS_TABLE = [
   }],
   [{ 200: 'host', 403: `guest ${NO_ACCOUNT}` }, {
     'DELETE /ideas/{friendsIdea}': _,
-    'POST /plans': { ...plan, ideaId: '{friendsIdea}' },
     'PATCH /todos/{assignedTodo}': { title: 'Other' },
+  }],
+  // An idea that is out of sight counts as deleted, and the plan is made without it.
+  [{ 200: `stranger expelled ${IN_GROUPS}`, 403: `guest ${NO_ACCOUNT}` }, {
+    'POST /plans': { ...plan, ideaId: '{friendsIdea}' },
   }],
   [{ 200: 'guest', 403: `host ${NO_ACCOUNT}` }, { 'DELETE /todos/{assignedTodo}/claim': _ }],
   // A private profile's photo is for those who share something with its owner.
