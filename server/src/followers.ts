@@ -16,8 +16,9 @@ export const followers: Follower[] = [
   chatFollower,
   circleFollower,
   communityFollower,
-  eventFollower,
+  // Groups first, so that an erased last admin has a successor to whom their events can pass.
   groupFollower,
+  eventFollower,
   ideaFollower,
   photoFollower,
   planFollower,

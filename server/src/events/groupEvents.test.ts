@@ -132,6 +132,15 @@ test('when a host leaves, the earliest going member manages the event, or else a
   expect(await status(ann, `/events/${attended.id}`)).toBe(404);
 });
 
+test('when the last admin deletes their account, an event that nobody is going to passes to the new admin', async () => {
+  const { admin, ann, ben, group } = await club('private');
+  const event = await world.event(admin, [], { groupId: group.id });
+  await admin.delete('/me');
+  const { members } = await ann.get(`/groups/${group.id}`);
+  const heir = members.find(({ role }) => role === 'admin').userId === ann.id ? ann : ben;
+  expect((await heir.get(`/events/${event.id}`)).canManage).toBe(true);
+});
+
 test("finalizing a public group's plan seats those who said yes or maybe", async () => {
   const { admin, ann, ben, group } = await club('public');
   const plan = await ann.post('/plans', {
