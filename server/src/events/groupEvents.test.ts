@@ -141,7 +141,7 @@ test('when the last admin deletes their account, an event that nobody is going t
   expect((await heir.get(`/events/${event.id}`)).canManage).toBe(true);
 });
 
-test("finalizing a public group's plan seats those who said yes or maybe", async () => {
+test("finalizing a public group's plan seats those who said yes or maybe, and no means declined", async () => {
   const { admin, ann, ben, group } = await club('public');
   const plan = await ann.post('/plans', {
     title: 'Walk',
@@ -154,7 +154,7 @@ test("finalizing a public group's plan seats those who said yes or maybe", async
   await admin.put('/votes', { slotId, value: 'no' });
   const event = await ann.post(`/plans/${plan.id}/finalize`, { slotId });
   expect(event.guests).toMatchObject([{ displayName: 'Ann' }, { displayName: 'Ben', rsvp: 'going' }]);
-  expect((await admin.get(`/events/${event.id}`)).outline).toBe(true);
+  expect(await admin.get(`/events/${event.id}`)).toMatchObject({ outline: true, myRsvp: 'declined' });
 });
 
 test('an answer that races with leaving the group leaves no guest behind', async () => {

@@ -8,13 +8,8 @@ import type { PlanRow } from './access';
 import { hintPlanChanged, tellVoters, voterIdsOf } from './people';
 import type { SlotRow } from './slots';
 
-async function interestedIn({ db }: WriteContext, slotId: string): Promise<string[]> {
-  const votes = await db
-    .selectFrom('votes')
-    .select('userId')
-    .where('slotId', '=', slotId)
-    .where('value', '!=', 'no')
-    .execute();
+async function whoAnswered({ db }: WriteContext, slotId: string): Promise<string[]> {
+  const votes = await db.selectFrom('votes').select('userId').where('slotId', '=', slotId).execute();
   return votes.map(({ userId }) => userId);
 }
 
@@ -32,6 +27,15 @@ async function carryVotesOver({ db, me, now }: WriteContext, slotId: string, eve
   }
 }
 
+/** In a public group, a member who declines keeps their answer but is no guest. */
+async function unseatDeclined({ db }: WriteContext, eventId: string): Promise<void> {
+  await db
+    .updateTable('eventGuests')
+    .set({ removed: 1 })
+    .where((eb) => eb.and({ eventId, via: 'group', rsvp: 'declined' }))
+    .execute();
+}
+
 /** Makes the event, closes the vote and returns the event's id. The plan must be locked. */
 export async function turnIntoEvent(
   ctx: WriteContext,
@@ -40,7 +44,7 @@ export async function turnIntoEvent(
   wantedId: string | undefined,
 ): Promise<string> {
   const { id: planId, title, placeName, timeZone, groupId } = plan;
-  const group = groupId && (await groupById(ctx, groupId));
+  const group = groupId ? await groupById(ctx, groupId) : undefined;
   const eventId = await insertEvent(ctx, {
     id: wantedId,
     planId,
@@ -51,12 +55,11 @@ export async function turnIntoEvent(
     startsAt,
     endsAt,
   });
-  const memberIds = new Set(
-    group ? await seatMembers(ctx, eventId, group, await interestedIn(ctx, slotId)) : [],
-  );
+  const memberIds = new Set(group ? await seatMembers(ctx, eventId, group, await whoAnswered(ctx, slotId)) : []);
   const invited = (await voterIdsOf(ctx, planId)).filter((userId) => !memberIds.has(userId));
   await addGuests(ctx, eventId, invited, 'invite');
   await carryVotesOver(ctx, slotId, eventId);
+  if (group?.visibility === 'public') await unseatDeclined(ctx, eventId);
   await ctx.db
     .updateTable('plans')
     .set({ state: 'finalized', finalSlotId: slotId, eventId })
