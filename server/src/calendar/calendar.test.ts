@@ -170,3 +170,14 @@ describe("an event's file", () => {
     expect(second.component.getFirstPropertyValue('status')).toBe('CANCELLED');
   });
 });
+
+test("a friend invited to a private group's event or plan is not told the group's name", async () => {
+  const [maya, sam] = await world.friends('Maya', 'Sam');
+  const { id: groupId, name } = await formGroup(world, maya);
+  await world.event(maya, [sam], { groupId });
+  await propose(maya, { groupId, inviteeIds: [sam.id] });
+  const groupNames = async (member) =>
+    (await member.get(calendarUrl())).entries.map(({ groupName }) => groupName);
+  expect(await groupNames(maya)).toEqual([name, name, name]);
+  expect(await groupNames(sam)).toEqual([null, null, null]);
+});

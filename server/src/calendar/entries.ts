@@ -1,11 +1,11 @@
 import { isoSpan, type Span } from '@social-plans/core';
 import type { CalendarEntry } from '@social-plans/core/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { precompiled } from '../db/precompiled';
 import type { Db } from '../db/types';
 import { eventsOpenTo } from '../events/groupEvents';
 import type { ReadContext } from '../http/context';
-import { myDatedTodos } from '../todos/queries';
+import { groupIdsOf, myDatedTodos } from '../todos/queries';
 
 interface Scope extends Span<number> {
   userId: string;
@@ -14,13 +14,16 @@ type Found = Omit<CalendarEntry, 'kind' | keyof Span> & Span<number>;
 type Source = (db: Db, scope: Scope) => Promise<Found[]>;
 
 const GROUP_COLUMNS = ['groups.id as groupId', 'groups.name as groupName'] as const;
+/** A friend who is invited to a group's event or plan is not told the group's name. */
+const myGroup = (db: Db, userId: string, column: 'events.groupId' | 'plans.groupId'): RawBuilder<SqlBool> =>
+  sql`"groups"."id" = ${sql.ref(column)} and "groups"."id" in ${groupIdsOf(db, userId)}`;
 const NOT_DECLINED = sql<boolean>`coalesce("rsvp", '') != 'declined'`;
 
 const event: Source = precompiled((db, { userId, startsAt, endsAt }: Scope) =>
   db
     .selectFrom('eventGuests')
     .innerJoin('events', 'events.id', 'eventGuests.eventId')
-    .leftJoin('groups', 'groups.id', 'events.groupId')
+    .leftJoin('groups', (join) => join.on(myGroup(db, userId, 'events.groupId')))
     .select(['events.id', 'title', 'startsAt', 'endsAt', 'rsvp as myRsvp', ...GROUP_COLUMNS])
     .where('userId', '=', userId)
     .where('eventEndsAt', '>', startsAt)
@@ -47,7 +50,7 @@ const slot: Source = precompiled((db, { userId, startsAt, endsAt }: Scope) =>
     .selectFrom('planPeople')
     .innerJoin('plans', 'plans.id', 'planPeople.planId')
     .innerJoin('planSlots', 'planSlots.planId', 'plans.id')
-    .leftJoin('groups', 'groups.id', 'plans.groupId')
+    .leftJoin('groups', (join) => join.on(myGroup(db, userId, 'plans.groupId')))
     .select(['planSlots.id', 'plans.id as planId', 'title', 'startsAt', 'endsAt', ...GROUP_COLUMNS])
     .where('userId', '=', userId)
     .where('state', '=', 'voting')
