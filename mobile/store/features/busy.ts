@@ -9,7 +9,10 @@ export const busyTimesRead = defineRead('GET /busy', {
   topics: ({ userId }) => [`busy:${userId}`],
   fleeting: true,
 });
-export const busyFriendsRead = defineRead('GET /busy/friends', { topics: () => ['busy'], fleeting: true });
+export const busyFriendsRead = defineRead('GET /busy/friends', {
+  topics: () => ['busy', 'friends'],
+  fleeting: true,
+});
 export const busySharingRead = defineRead('GET /busy/sharing', { topics: () => ['busySharing', 'circles'] });
 
 type Block = Span & { id: string };

@@ -4,6 +4,7 @@ import { MAX_BUSY_BLOCKS } from '@social-plans/core/busy';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { outcome } from '../testing/eventLinks';
 import { formGroup } from '../testing/groups';
+import { socketOf } from '../testing/socket';
 import { testWorld } from '../testing/world';
 
 const world = testWorld();
@@ -192,3 +193,37 @@ describe('suggested times', () => {
     expect(await outcome(asking)).toBe('404 not_found');
   });
 });
+
+test.each(['friends', 'circle'])(
+  'those who see my times (%s) hear when an event changes them, and nobody else',
+  async (sharedWith) => {
+    const [maya, sam, host] = await world.friends('Maya', 'Sam', 'Host');
+    const stranger = await world.member('Stranger');
+    const circle = await maya.post('/circles', { name: 'Close', memberIds: [sam.id] });
+    await share(maya, sharedWith, [circle.id]);
+    const [watcher, outsider] = await Promise.all(
+      [sam, stranger].map((each) => socketOf(world.server.url, each)),
+    );
+    async function heard(change) {
+      watcher.topics.length = 0;
+      const answer = await change();
+      await watcher.until(() => watcher.topics.includes('busy'));
+      return answer;
+    }
+
+    const path = `/events/${(await world.event(host, [maya])).id}`;
+    await heard(() => maya.post(`${path}/rsvp`, { value: 'going' }));
+    await heard(() => host.patch(path, world.span(9)));
+    await heard(() => host.delete(`${path}/guests/${maya.id}`));
+    const own = await heard(() => world.event(maya));
+    await heard(() => maya.post(`/events/${own.id}/cancel`));
+    const slots = [world.span(1), world.span(2)];
+    const plan = await host.post('/plans', { title: 'Walk', timeZone, inviteeIds: [maya.id], slots });
+    const slotId = plan.slots[0].id;
+    await maya.put('/votes', { slotId, value: 'yes' });
+    await heard(() => host.post(`/plans/${plan.id}/finalize`, { slotId }));
+
+    expect(outsider.topics).not.toContain('busy');
+    for (const { socket } of [watcher, outsider]) socket.close();
+  },
+);

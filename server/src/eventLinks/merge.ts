@@ -1,6 +1,7 @@
 import type { Diet } from '@social-plans/core';
 import { retireGuest } from '../accounts/erasure';
 import { moveBringRecords } from '../bring/merge';
+import { hintBusyPerson } from '../busy/watchers';
 import { moveCostRecords } from '../costs/merge';
 import { loadEvent, type EventRow } from '../events/access';
 import { eventTopics, hintEventChanged } from '../events/guests';
@@ -90,6 +91,7 @@ export async function moveGuestToAccount(
     .execute();
   const moving = places.filter(({ eventId }) => (onlyEventId ?? eventId) === eventId);
   for (const { eventId } of moving) await movePlace(ctx, eventId, guestId, accountId);
+  await hintBusyPerson(ctx, accountId);
   if (moving.length === places.length) await retireGuest(ctx, guestId, accountId);
 }
 

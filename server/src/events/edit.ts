@@ -1,5 +1,7 @@
 import { spanProblem, spanText, zoneName } from '@social-plans/core';
 import type { ParsedBody } from '@social-plans/core/contract';
+import { isSameSpan } from '@social-plans/core/plans';
+import { hintBusyAttendees } from '../busy/watchers';
 import type { WriteContext } from '../http/context';
 import { badInput } from '../http/refusals';
 import { notify } from '../inbox/notify';
@@ -43,10 +45,10 @@ export async function editEvent(
       .execute();
   }
   await hintOutlineChanged(ctx, event);
+  if (!isSameSpan(span, event)) await hintBusyAttendees(ctx, event.id);
 
   const moves = [
-    (span.startsAt !== event.startsAt || span.endsAt !== event.endsAt) &&
-      `${spanText(span, edited.timeZone)} (${zoneName(edited.timeZone)} time)`,
+    !isSameSpan(span, event) && `${spanText(span, edited.timeZone)} (${zoneName(edited.timeZone)} time)`,
     edited.placeName !== event.placeName && edited.placeName,
   ].filter(Boolean);
   if (moves.length > 0) {
@@ -60,5 +62,6 @@ export async function callOffEvent(ctx: WriteContext, event: EventRow): Promise<
   requireUpcoming(event, ctx.now);
   await ctx.db.updateTable('events').set({ cancelled: 1 }).where('id', '=', event.id).execute();
   await hintOutlineChanged(ctx, event);
+  await hintBusyAttendees(ctx, event.id);
   await tellExpected(ctx, event.id, 'event.cancelled', `cancelled ${event.title}`);
 }

@@ -1,3 +1,4 @@
+import { hintBusyPerson } from '../busy/watchers';
 import { turnLinkOff } from '../eventLinks/eventLink';
 import type { Writer } from '../http/context';
 import { notify } from '../inbox/notify';
@@ -28,6 +29,7 @@ export async function handOver(ctx: Writer, event: EventRow): Promise<EventRow> 
   if (!managerId) return event;
   await addGuests(ctx, event.id, [managerId], 'group');
   await ctx.db.updateTable('events').set({ managerId }).where('id', '=', event.id).execute();
+  await hintBusyPerson(ctx, managerId);
   await notify(ctx, [managerId], {
     kind: 'event.handed_over',
     text: `The host of ${event.title} has left, so you manage it now. Keep it, change it or cancel it.`,

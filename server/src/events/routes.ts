@@ -1,3 +1,4 @@
+import { hintBusyAttendees } from '../busy/watchers';
 import { afterGuestRemoved } from '../eventLinks/removal';
 import { onlyFriends } from '../friends/queries';
 import { groupAsMember } from '../groups/access';
@@ -41,6 +42,7 @@ export const eventHandlers: Handler[] = [
       const eventId = await insertEvent(ctx, fields);
       const memberIds = inGroup ? await seatMembers(ctx, eventId, inGroup.group) : [];
       await addGuests(ctx, eventId, invited, 'invite');
+      await hintBusyAttendees(ctx, eventId);
       await tellInvited(ctx, [...invited, ...memberIds], eventId, fields.title);
       return describeEventById(ctx, eventId);
     },

@@ -1,5 +1,6 @@
 import type { Diet, RsvpValue } from '@social-plans/core';
 import { followRsvp, followRemoval } from '../bring/dropOuts';
+import { hintBusyPerson } from '../busy/watchers';
 import { flag } from '../db/flag';
 import type { Writer } from '../http/context';
 import type { EventRow } from './access';
@@ -33,6 +34,7 @@ export async function recordRsvp(
     .where('userId', '=', userId)
     .execute();
   await followRsvp(ctx, event, userId, value);
+  await hintBusyPerson(ctx, userId);
   await hintEventChanged(ctx, event.id);
 }
 
@@ -45,6 +47,7 @@ export async function dropGuest(ctx: Writer, event: EventRow, userId: string): P
     .where('userId', '=', userId)
     .execute();
   await followRemoval(ctx, event, userId);
+  if (event.endsAt > ctx.now) await hintBusyPerson(ctx, userId);
   ctx.hint([userId], ...eventTopics(event.id));
   await hintEventChanged(ctx, event.id);
 }

@@ -1,4 +1,5 @@
 import { RSVP_FOR_VOTE, VOTE_VALUES } from '@social-plans/core/plans';
+import { hintBusyAttendees } from '../busy/watchers';
 import { insertEvent } from '../events/create';
 import { seatMembers } from '../events/groupEvents';
 import { addGuests } from '../events/guests';
@@ -55,7 +56,9 @@ export async function turnIntoEvent(
     startsAt,
     endsAt,
   });
-  const memberIds = new Set(group ? await seatMembers(ctx, eventId, group, await whoAnswered(ctx, slotId)) : []);
+  const memberIds = new Set(
+    group ? await seatMembers(ctx, eventId, group, await whoAnswered(ctx, slotId)) : [],
+  );
   const invited = (await voterIdsOf(ctx, planId)).filter((userId) => !memberIds.has(userId));
   await addGuests(ctx, eventId, invited, 'invite');
   await carryVotesOver(ctx, slotId, eventId);
@@ -67,5 +70,6 @@ export async function turnIntoEvent(
     .execute();
   await tellVoters(ctx, plan, 'plan.finalized', `picked the time for ${title}`, `/event/${eventId}`);
   await hintPlanChanged(ctx, planId);
+  await hintBusyAttendees(ctx, eventId);
   return eventId;
 }
