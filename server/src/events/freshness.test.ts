@@ -1,6 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { changeProfile } from '../accounts/profile';
 import { potluck } from '../bring/testing/party';
-import { testWorld } from '../testing/world';
+import { inTransaction } from '../http/context';
+import { postgresUrl, testWorld } from '../testing/world';
+import { loadEvent } from './access';
+import { addGuests } from './guests';
+import { recordRsvp } from './rsvp';
 
 const world = testWorld();
 
@@ -20,4 +26,25 @@ test('Home and my bag show each change at once, and my ticks to nobody else', as
   await card();
   await maya.patch('/me', { displayName: 'Maya R' });
   expect((await card()).faces.map(({ displayName }) => displayName)).toContain('Maya R');
+});
+
+test.runIf(postgresUrl)('a rename that crosses joining an event leaves no old name behind', async () => {
+  const [maya, sam] = await world.friends('Maya', 'Sam');
+  const { id } = await world.event(maya);
+  const names = async () => (await maya.get('/events')).events[0].faces.map(({ displayName }) => displayName);
+
+  let joining;
+  await inTransaction(world.server.services, async (ctx) => {
+    await changeProfile({ ...ctx, me: sam }, { displayName: 'Samira' });
+    joining = inTransaction(world.server.services, async (other) => {
+      const event = await loadEvent(other, id);
+      await addGuests(other, id, [sam.id], 'invite');
+      await recordRsvp(other, event, sam.id, { value: 'going' });
+    });
+    // The joining waits for this commit. If it did not, the read would cache the old name.
+    await Promise.race([joining, sleep(1000)]);
+    await names();
+  });
+  await joining;
+  expect(await names()).toEqual(['Maya', 'Samira']);
 });

@@ -1,6 +1,7 @@
 import { MAX_GUESTS, type Topic } from '@social-plans/core';
 import { PERSON_COLUMNS } from '../accounts/users';
 import { precompiled } from '../db/precompiled';
+import { lockReferencesTo } from '../db/referenceLock';
 import type { Row } from '../db/tables';
 import { memberIdsOf } from '../groups/access';
 import type { Reader, Writer } from '../http/context';
@@ -78,6 +79,8 @@ export async function addGuests(
 
 /** Raises the version of every event that shows this person, after their name or photo changed. */
 export async function touchEventsOf(ctx: Writer, userId: string): Promise<void> {
+  // An event that they are joining at this moment would be missed, and cached with the old name.
+  await lockReferencesTo(ctx.db, userId);
   const theirEvents = ctx.db.selectFrom('eventGuests').select('eventId').where('userId', '=', userId);
   const touched = await ctx.db
     .updateTable('events')
