@@ -43,6 +43,9 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   // pg waits for an answer for as long as TCP does, which can be for ever.
   const bus = await postgresBus({ connectionString, stream }, hangUp);
 
+  // A write checks its rules after taking a lock, so it must see what was committed while it waited.
+  const writes = db.transaction().setIsolationLevel('read committed');
+
   async function transact<Result>(
     work: (tx: Db) => Promise<Result>,
     { alone }: WriteOptions = {},
@@ -50,7 +53,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     for (let tries = 1; ; tries++) {
       let committing = false;
       try {
-        return await db.transaction().execute(async (tx) => {
+        return await writes.execute(async (tx) => {
           await tx.executeQuery(alone ? ALONE : BESIDE_OTHERS);
           const result = await work(tx);
           committing = true;
