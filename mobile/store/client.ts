@@ -157,7 +157,10 @@ export function createClient(platform: Device): Client {
 
   /** The user's unsent writes stay on the disk, and go out when the same user signs in again. */
   async function leave(credentials: Credentials): Promise<void> {
+    const { reads } = running;
     await switchTo(null);
+    // The account may have been deleted on another device. The session goes last, so that a crash repeats this.
+    await Promise.allSettled([reads.clearStored(), device.photos.forgetShown()]);
     // Another browser tab may have signed in since.
     if ((await device.secret.get())?.includes(credentials.token)) await device.secret.remove();
   }

@@ -88,6 +88,15 @@ test('deleting the account wipes the device, also when the session ends before t
   expect([...phone.disk.keys()]).toEqual([]);
 });
 
+test("a deleted account's other devices forget what they had stored", async () => {
+  const maya = await world.member('Maya');
+  const phone = await phoneOf(world, maya);
+  await phone.open(meRead, {});
+  await eventually(() => expect(phone.disk.size).toBe(1));
+  await maya.delete('/me');
+  await eventually(() => expect([...phone.disk.keys()]).toEqual([]));
+});
+
 test('an account that could not be deleted stays signed in', async () => {
   const phone = await phoneOf(world, await world.member('Maya'));
   phone.setOnline(false);
