@@ -16,6 +16,7 @@ import { sessionChanged } from './slices/session';
 import { photosRestored } from './slices/uploads';
 import { spillingStorage } from './spillingStorage';
 import { makeStore, type AppStore } from './store';
+import { storedDrafts, type StoredDrafts } from './storedDrafts';
 import { forgetStoredReads } from './storedReads';
 import { openUploads, type UploadNews, type Uploads } from './uploads';
 
@@ -32,6 +33,7 @@ interface Running {
   reads: Reads;
   outbox?: Outbox;
   uploads?: Uploads;
+  drafts?: StoredDrafts;
   socket?: LiveSocket;
 }
 
@@ -105,7 +107,8 @@ export function createClient(platform: Device): Client {
     const { userId, formerGuestIds } = credentials;
     const storage = inheritingStorage(device.storage, userId, formerGuestIds);
     const parts = { store, device: { ...device, storage }, send, sendPhoto, reads, userId, announce };
-    return { credentials, send, reads, outbox: openOutbox(parts), uploads: openUploads(parts) };
+    const drafts = storedDrafts(device.storage, userId);
+    return { credentials, send, reads, outbox: openOutbox(parts), uploads: openUploads(parts), drafts };
   }
 
   function connect(session: Running, token: string): LiveSocket {
@@ -130,7 +133,8 @@ export function createClient(platform: Device): Client {
 
   function halt(): void {
     switches++;
-    for (const part of [running.reads, running.outbox, running.uploads, running.socket]) part?.close();
+    const { reads, outbox, uploads, drafts, socket } = running;
+    for (const part of [reads, outbox, uploads, drafts, socket]) part?.close();
   }
 
   async function switchTo(credentials: Credentials | null): Promise<void> {
@@ -173,9 +177,9 @@ export function createClient(platform: Device): Client {
       .catch(() => announce({ type: 'storageFull' }));
   }
 
-  async function wipe({ credentials, reads, outbox, uploads }: Running): Promise<void> {
+  async function wipe({ credentials, reads, outbox, uploads, drafts }: Running): Promise<void> {
     halt();
-    await Promise.all([reads.clearStored(), outbox?.clearStored(), uploads?.clearStored()]);
+    await Promise.all([reads, outbox, uploads, drafts].map((part) => part?.clearStored()));
     await leave(credentials!);
   }
 

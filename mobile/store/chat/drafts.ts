@@ -19,6 +19,14 @@ export interface Draft {
   reconcile(messages: Run): void;
 }
 
+interface Attempt {
+  outgoing: Outgoing;
+  typed: string;
+}
+
+/** With the attempt, so that a message which was on its way at a restart is not sent as a second one. */
+type Kept = Pick<DraftView, 'text' | 'imageStorageId'> & { attempt?: Attempt };
+
 /** Per session, so that a draft outlives its screen but not a sign-out. */
 const draftsBySession = new WeakMap<object, Map<string, Draft>>();
 
@@ -33,10 +41,24 @@ export function draftFor(client: Client, groupId: string, newId: () => string): 
 function newDraft(client: Client, groupId: string, newId: () => string): Draft {
   const listeners = new Set<() => void>();
   let view: DraftView = { text: '', sending: false, problem: null };
-  let attempt: { outgoing: Outgoing; typed: string } | undefined;
+  let attempt: Attempt | undefined;
+  let shown: Run = [];
+  const disk = client.current().drafts;
+
+  void disk?.load<Kept>(groupId).then((kept) => {
+    if (!kept || view.text || view.imageStorageId) return;
+    attempt = kept.attempt;
+    show({ text: kept.text, imageStorageId: kept.imageStorageId });
+    reconcile(shown);
+  });
 
   function show(change: Partial<DraftView>): void {
     view = { ...view, ...change };
+    const { text, imageStorageId } = view;
+    void disk?.save(
+      groupId,
+      text || imageStorageId ? ({ text, imageStorageId, attempt } satisfies Kept) : null,
+    );
     listeners.forEach((listener) => listener());
   }
 
@@ -50,6 +72,11 @@ function newDraft(client: Client, groupId: string, newId: () => string): Draft {
       imageStorageId: view.imageStorageId === outgoing.imageStorageId ? undefined : view.imageStorageId,
       problem: null,
     });
+  }
+
+  function reconcile(messages: Run): void {
+    shown = messages;
+    if (attempt && messages.some(({ id }) => id === attempt?.outgoing.id)) clearSent();
   }
 
   return {
@@ -74,8 +101,6 @@ function newDraft(client: Client, groupId: string, newId: () => string): Draft {
       if (!failure) clearSent();
       show({ sending: false, problem: attempt && failure ? `Not sent. ${failure}` : null });
     },
-    reconcile(messages) {
-      if (attempt && messages.some(({ id }) => id === attempt?.outgoing.id)) clearSent();
-    },
+    reconcile,
   };
 }

@@ -110,3 +110,25 @@ test('a message that seemed to fail leaves the draft when it shows up in the cha
   draft.reconcile(transcript.view().messages);
   expect(draft.view()).toMatchObject({ text: '', problem: null });
 });
+
+test('a draft outlives a restart, is still sent only once, and goes with signing out', async () => {
+  const { group, phone } = await openChat();
+  const sent = async () => (await phone.person.get(`/groups/${group.id}/messages`)).messages;
+  const first = draftFor(phone.client, group.id, randomUUID);
+  first.edit({ text: 'Half a thought' });
+  const sending = first.send();
+  phone.setOnline(true);
+  await sending;
+  await eventually(async () => expect(await sent()).toHaveLength(1));
+
+  await phone.restart();
+  const draft = draftFor(phone.client, group.id, randomUUID);
+  await eventually(() => expect(draft.view().text).toBe('Half a thought'));
+  await eventually(() => expect(phone.client.store.getState().connection.socketOpen).toBe(true));
+  await draft.send();
+  expect([draft.view().text, (await sent()).length]).toEqual(['', 1]);
+
+  draft.edit({ text: 'A secret' });
+  await phone.client.signOut();
+  expect([...phone.disk.keys()]).toEqual([]);
+});
