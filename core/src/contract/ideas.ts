@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { IDEA_AUDIENCES, IDEA_DAYS, IDEA_STATES, ideaRule } from '../ideas';
 import { placeRule } from '../rules';
-import { id, isoTime, optionalText, pageAnswer, pageQuery, person, text, type RouteTable } from './common';
+import {
+  id,
+  instant,
+  isoTime,
+  optionalText,
+  pageAnswer,
+  pageQuery,
+  person,
+  text,
+  type RouteTable,
+} from './common';
 import { friendStatus, ownStatus } from './statuses';
 
 const ideaAnswer = z.object({
@@ -52,6 +62,7 @@ export const ideaRoutes = {
           .min(IDEA_DAYS.min, DAYS_MESSAGE)
           .max(IDEA_DAYS.max, DAYS_MESSAGE)
           .default(IDEA_DAYS.usual),
+        expiresAt: instant.optional().meta({ description: 'In place of `expiresInDays`' }),
       })
       .refine(({ audienceType, audienceId }) => (audienceType === 'friends') === !audienceId, {
         path: ['audienceId'],

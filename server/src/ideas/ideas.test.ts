@@ -232,6 +232,17 @@ describe('groups', () => {
   });
 });
 
+test('an expiry given as a time is kept, if it is 1 to 14 days away', async () => {
+  const maya = await world.member('Maya');
+  const inDays = (days) => world.span(days).startsAt;
+  for (const expiresAt of [inDays(1), inDays(14)])
+    expect((await post(maya, { expiresAt })).expiresAt).toBe(expiresAt);
+  for (const expiresAt of [inDays(0.5), inDays(15)]) {
+    const { body } = await maya.send('POST', '/ideas', { text: 'Swim', expiresAt });
+    expect(body.error.details.field).toBe('expiresAt');
+  }
+});
+
 describe('making it a plan', () => {
   const propose = (who, { id }) =>
     who.send('POST', '/plans', {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@social-plans/core';
-import { ideaTitle, MAX_ACTIVE_IDEAS } from '@social-plans/core/ideas';
+import { DAY, HOUR } from '@social-plans/core';
+import { IDEA_DAYS, ideaTitle, MAX_ACTIVE_IDEAS } from '@social-plans/core/ideas';
 import { myCircle } from '../circles/access';
 import { groupAsMember } from '../groups/access';
 import type { WriteContext } from '../http/context';
 import { myself, read, write, type Handler } from '../http/handlers';
-import { conflict, overLimit } from '../http/refusals';
+import { badInput, conflict, overLimit } from '../http/refusals';
 import { notify } from '../inbox/notify';
 import { statusesFor } from '../statuses/describe';
 import { hintIdeaChanged, ideaAsAuthor, ideaAsViewer, ideaById, type IdeaRow } from './access';
@@ -36,6 +36,18 @@ async function setLike(ctx: WriteContext, idea: IdeaRow, wanted: boolean | undef
   });
 }
 
+function endOfIdea(
+  now: number,
+  { expiresAt, expiresInDays }: { expiresAt?: number; expiresInDays: number },
+): number {
+  if (expiresAt === undefined) return now + expiresInDays * DAY;
+  const { min, max } = IDEA_DAYS;
+  // The caller's clock is not ours, and a day with a clock change is an hour off.
+  if (expiresAt < now + min * DAY - 2 * HOUR || expiresAt > now + max * DAY + 2 * HOUR)
+    throw badInput('expiresAt', `An idea lasts ${min} to ${max} days`);
+  return expiresAt;
+}
+
 export const ideaHandlers: Handler[] = [
   read('GET /feed', {
     access: myself,
@@ -55,13 +67,13 @@ export const ideaHandlers: Handler[] = [
       circleId: audienceType === 'circle' ? (await myCircle(ctx, audienceId!)).id : null,
       groupId: audienceType === 'group' ? (await groupAsMember(ctx, audienceId!)).group.id : null,
     }),
-    async run(ctx, audience, { body: { id = randomUUID(), text, placeName, audienceType, expiresInDays } }) {
+    async run(ctx, audience, { body: { id = randomUUID(), text, placeName, audienceType, ...expiry } }) {
       const { db, me, now } = ctx;
       if ((await ideaById(ctx, id))?.authorId === me.id) return describeIdea(ctx, id);
       if ((await liveIdeas(ctx).where('authorId', '=', me.id).execute()).length >= MAX_ACTIVE_IDEAS) {
         throw overLimit(`You can have ${MAX_ACTIVE_IDEAS} ideas up at once. Delete one first.`);
       }
-      const times = { createdAt: now, expiresAt: now + expiresInDays * DAY };
+      const times = { createdAt: now, expiresAt: endOfIdea(now, expiry) };
       const idea = await db
         .insertInto('ideas')
         .values({ id, authorId: me.id, text, placeName, audienceType, ...audience, ...times })
