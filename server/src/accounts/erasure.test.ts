@@ -1,4 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { SOCKET_SIGNED_OUT } from '@social-plans/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { inTransaction } from '../http/context';
@@ -6,7 +9,7 @@ import { issueResetLink } from '../identities/passwordReset';
 import { formGroup } from '../testing/groups';
 import { uploadSample } from '../testing/photos';
 import { socketOf } from '../testing/socket';
-import { testWorld } from '../testing/world';
+import { postgresUrl, testWorld } from '../testing/world';
 
 const world = testWorld();
 const SIGN_IN = { email: 'zephyrine@example.com', password: 'long enough' };
@@ -125,6 +128,23 @@ describe('after an account that used everything is deleted', () => {
 
   test('no table holds its address, name, handle, home, photo, diet or ideas', async () => {
     for (const trace of traces) expect.soft(await tablesHolding(trace), trace).toEqual([]);
+  });
+
+  test.skipIf(postgresUrl)("neither SQLite's file nor its log holds its address, name or handle", () => {
+    const folder = world.server.services.settings.DATA_DIR;
+    const files = readdirSync(folder).filter((name) => /\.sqlite(-wal)?$/.test(name));
+    expect(files).toHaveLength(2);
+    // In another process: closing a file here would drop this process's SQLite locks on it.
+    const script = 'process.stdout.write(fs.readFileSync(process.argv[1]))';
+    for (const name of files) {
+      const bytes = execFileSync(process.execPath, ['-e', script, join(folder, name)], {
+        maxBuffer: Infinity,
+      });
+      expect(
+        ['zephyrine', 'Zephyrine', 'quill_z'].filter((trace) => bytes.includes(trace)),
+        name,
+      ).toEqual([]);
+    }
   });
 
   test('its sessions and sockets have ended, and its address and handle are free', async () => {

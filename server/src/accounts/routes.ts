@@ -18,6 +18,7 @@ export const accountHandlers: Handler[] = [
   write('DELETE /me', {
     // Anyone's write can name this person, and one that is under way would outlive the clean-up.
     alone: true,
+    erases: true,
     keepsNoReceipt: true,
     access: myself,
     prepare: (ctx) => searchOldReceipts(ctx, ctx.me.id),

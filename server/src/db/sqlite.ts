@@ -4,12 +4,12 @@ import { LRUCache } from 'lru-cache';
 import { localBus } from './localBus';
 import { prepareStatement } from './sqliteStatements';
 import type { Tables } from './tables';
-import type { Database, Db } from './types';
+import type { Database, Db, WriteOptions } from './types';
 
 const MOST_WRITES_PER_COMMIT = 128;
 const LOG_BYTES_KEPT = 16 * 2 ** 20;
 
-interface WaitingWrite {
+interface WaitingWrite extends WriteOptions {
   work: (tx: Db) => Promise<unknown>;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
@@ -42,6 +42,19 @@ export function openSqlite(file: string): Database {
 
   const waiting: WaitingWrite[] = [];
 
+  /** Does not wait for a backup that is reading, since that would stop the whole process. */
+  function emptyLog(): void {
+    const patience = sqlite.pragma('busy_timeout', { simple: true }) as number;
+    try {
+      sqlite.pragma('busy_timeout = 0');
+      sqlite.pragma('wal_checkpoint(TRUNCATE)');
+    } catch {
+      // A full disk. The writes are committed all the same.
+    } finally {
+      sqlite.pragma(`busy_timeout = ${patience}`);
+    }
+  }
+
   // Writes that arrive together share one fsync. A savepoint each keeps one refusal from undoing the others.
   async function commitTogether(tx: Db, writes: WaitingWrite[]): Promise<void> {
     const answers: (() => void)[] = [];
@@ -64,6 +77,7 @@ export function openSqlite(file: string): Database {
     } finally {
       if (sqlite.inTransaction) run('rollback');
     }
+    if (writes.some(({ erases }) => erases)) emptyLog();
     for (const answer of answers) answer();
   }
 
@@ -79,9 +93,9 @@ export function openSqlite(file: string): Database {
   return {
     db,
     bus: localBus(),
-    transact: <Result>(work: (tx: Db) => Promise<Result>) =>
+    transact: <Result>(work: (tx: Db) => Promise<Result>, { erases }: WriteOptions = {}) =>
       (lastWrite = new Promise<Result>((resolve, reject) => {
-        if (waiting.push({ work, resolve: resolve as WaitingWrite['resolve'], reject }) === 1) {
+        if (waiting.push({ work, erases, resolve: resolve as WaitingWrite['resolve'], reject }) === 1) {
           setImmediate(commitWaiting);
         }
       })),

@@ -15,6 +15,8 @@ export const BUS_GAP = 'gap';
 export interface WriteOptions {
   /** Waits for the writes under way and holds up new ones, in every process. On SQLite all writes run like this. */
   alone?: boolean;
+  /** What it deletes must also leave SQLite's log, which keeps old copies of pages until they are overwritten. */
+  erases?: boolean;
 }
 
 export interface Database {
