@@ -3,7 +3,7 @@ import type { Person, Plan, PlanSlot, TalliedPlan } from '@social-plans/core/con
 import { bySoonest, isSameSpan, type VoteValue } from '@social-plans/core/plans';
 import { viewerZone } from '@/utils/viewerZone';
 import { defineRead, defineWrite, patch, seed, type Patch } from '../definitions';
-import { putOnCalendar, takeOffCalendar } from './calendar';
+import { calendarRead, putOnCalendar, takeOffCalendar } from './calendar';
 import { seedEvent } from './events';
 import { ideaBecomesPlan } from './ideas';
 
@@ -66,6 +66,16 @@ function replaceSlot(plan: Plan, slotId: string, ...replacement: PlanSlot[]): vo
   plan.slots = [...plan.slots.filter(({ id }) => id !== slotId), ...replacement].sort(bySoonest);
 }
 
+/** Adds or moves a time. A plan's other times say which group it is in, and so which calendars show it. */
+function slotOnCalendar({ planId, title, slot }: SlotInput): Patch {
+  return patch(calendarRead, {}, (calendar, { groupId }) => {
+    const sibling = calendar.entries.find((entry) => entry.planId === planId);
+    if (groupId && !sibling) return;
+    const others = calendar.entries.filter(({ id }) => id !== slot.id);
+    calendar.entries = [...others, { ...sibling, ...slot, kind: 'slot', title, planId }];
+  });
+}
+
 function unsentPlan({ planId, organizer, invitees, slots, placeName, ...facts }: NewPlan): TalliedPlan {
   const people = [organizer, ...invitees];
   const tally = { yes: 0, maybe: 0, no: 0, unanswered: people.length };
@@ -117,10 +127,14 @@ export const rewordPlan = defineWrite('PATCH /plans/:id', {
   }),
   describe: ({ title }) => `Your changes to ${title}`,
   typed: ({ title, placeName }) => `${title}\n${placeName}`.trim(),
-  apply: (input) =>
-    patchPlan(input, (plan) =>
+  apply: (input) => [
+    ...patchPlan(input, (plan) =>
       Object.assign(plan, { title: input.title, placeName: input.placeName || null }),
     ),
+    patch(calendarRead, {}, ({ entries }) => {
+      for (const entry of entries) if (entry.planId === input.planId) entry.title = input.title;
+    }),
+  ],
   stale,
 });
 
@@ -143,11 +157,13 @@ export const proposeSlot = defineWrite('POST /plans/:id/slots', {
   name: 'proposeSlot',
   request: ({ planId, slot }: SlotInput) => ({ params: { id: planId }, body: slot }),
   describe: ({ title }) => `Another time for ${title}`,
-  apply: (input) =>
-    patchPlan(input, (plan) => {
+  apply: (input) => [
+    ...patchPlan(input, (plan) => {
       const { slot } = input;
       if (!plan.slots.some(({ id }) => id === slot.id)) replaceSlot(plan, slot.id, { ...slot, votes: [] });
     }),
+    slotOnCalendar(input),
+  ],
   stale,
   creates: ({ slot }) => [slot.id],
 });
@@ -156,12 +172,14 @@ export const moveSlot = defineWrite('PUT /plans/:id/slots/:slotId', {
   name: 'moveSlot',
   request: ({ planId, slot }: SlotInput) => ({ params: { id: planId, slotId: slot.id }, body: spanOf(slot) }),
   describe: ({ title }) => `Moving a time for ${title}`,
-  apply: (input) =>
-    patchPlan(input, (plan) => {
+  apply: (input) => [
+    ...patchPlan(input, (plan) => {
       const { slot } = input;
       const before = plan.slots.find(({ id }) => id === slot.id);
       if (before && !isSameSpan(before, slot)) replaceSlot(plan, slot.id, { ...slot, votes: [] });
     }),
+    slotOnCalendar(input),
+  ],
   stale,
 });
 
@@ -169,7 +187,10 @@ export const withdrawSlot = defineWrite('DELETE /plans/:id/slots/:slotId', {
   name: 'withdrawSlot',
   request: ({ planId, slot }: SlotInput) => ({ params: { id: planId, slotId: slot.id } }),
   describe: ({ title }) => `Removing a time from ${title}`,
-  apply: (input) => patchPlan(input, (plan) => replaceSlot(plan, input.slot.id)),
+  apply: (input) => [
+    ...patchPlan(input, (plan) => replaceSlot(plan, input.slot.id)),
+    takeOffCalendar(input.slot.id),
+  ],
   stale,
 });
 
