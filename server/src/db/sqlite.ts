@@ -28,6 +28,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('secure_delete = ON');
   // A savepoint keeps each page that its write changes, and would spill them to a temporary file.
   sqlite.pragma('temp_store = MEMORY');
+  // 8 MB, half of better-sqlite3's default. The system's own file cache holds the rest.
+  sqlite.pragma('cache_size = -8000');
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
