@@ -30,7 +30,9 @@ function routeFiles() {
 
 /** As a phone's text size setting does it: words grow, and icons and spacing stay. */
 function enlargeText(scale) {
-  const words = [...document.querySelectorAll('[dir=auto]:not([aria-hidden] *), input, textarea')]
+  const words = [
+    ...document.querySelectorAll(':is([dir=auto], [dir=auto] span):not([aria-hidden] *), input, textarea'),
+  ]
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(({ style }) => style.fontFamily.includes('Figtree'))
     .filter(({ element }) => !element.style.lineHeight.endsWith('px'))

@@ -51,8 +51,9 @@ export const textStyles = {
   row: { fontFamily: typeface.semibold, fontSize: 16, lineHeight: 21 },
   input: { fontFamily: typeface.regular, fontSize: 16 },
   body: { fontFamily: typeface.regular, fontSize: 15, lineHeight: 21 },
-  chip: { fontFamily: typeface.semibold, fontSize: 14, lineHeight: 18 },
-  meta: { fontFamily: typeface.regular, fontSize: 13, lineHeight: 17 },
+  // These two hold the app's own sentences, which may start with a right-to-left name.
+  chip: { fontFamily: typeface.semibold, fontSize: 14, lineHeight: 18, writingDirection: 'ltr' },
+  meta: { fontFamily: typeface.regular, fontSize: 13, lineHeight: 17, writingDirection: 'ltr' },
   label: {
     fontFamily: typeface.bold,
     fontSize: 12,

@@ -13,11 +13,15 @@ import { NextStep } from './NextStep';
 import { TurnoutBanner } from './TurnoutBanner';
 import { WhenAndWhere } from './WhenAndWhere';
 
+// The header has two lines, which a longer title may not fit.
+const TITLE_SURE_TO_FIT = 40;
+
 export function InfoTab({ event }: { event: EventDetail }): ReactNode {
   return (
     <>
       <Scroll>
         <EventCover eventId={event.id} />
+        {event.title.length > TITLE_SURE_TO_FIT && <Txt variant="row">{event.title}</Txt>}
         <ClosedNote event={event} />
         <WhenAndWhere event={event} />
         {event.description ? <Txt selectable>{event.description}</Txt> : null}

@@ -19,7 +19,7 @@ export function AuthorPill({ person, name = person.displayName, caption }: Autho
         <Txt variant="chip" numberOfLines={1}>
           {name}
         </Txt>
-        <Txt variant="meta" tone="muted" numberOfLines={1}>
+        <Txt variant="meta" tone="muted" numberOfLines={2}>
           {caption}
         </Txt>
       </View>

@@ -69,7 +69,8 @@ export function Chip({
 const styles = StyleSheet.create({
   // The pill is slimmer than its target, which also spaces wrapped rows.
   target: { maxWidth: '100%', paddingVertical: 3, borderRadius: radius.pill },
-  grow: { flexGrow: 1, flexBasis: 0 },
+  // From its own width, so that the longest word is never cut.
+  grow: { flexGrow: 1, flexShrink: 1 },
   pill: {
     minHeight: 38,
     flexDirection: 'row',

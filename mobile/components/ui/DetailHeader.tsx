@@ -28,7 +28,7 @@ export function DetailHeader({ author, title, back = true, action, children }: P
         </View>
         {isShort ? (
           <View style={styles.words}>
-            <Txt role="heading" variant="title" numberOfLines={1}>
+            <Txt role="heading" variant="title" numberOfLines={2}>
               {title}
             </Txt>
             <Txt variant="meta" tone="mutedOnPage" numberOfLines={1}>

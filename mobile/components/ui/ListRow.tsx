@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Txt, type Tone } from './Txt';
 
+// An English sentence keeps its order when it starts with a right-to-left name.
+const HAS_OUR_WORDS = /[a-z]/;
+
 interface Props {
   title: string;
   caption?: string | null;
@@ -23,7 +26,7 @@ export function ListRow({ title, caption, tone, icon, leading, children, onPress
     <>
       {icon ? <Icon name={icon} size={22} tone={tone} /> : leading}
       <View style={styles.words}>
-        <Txt variant="row" tone={tone}>
+        <Txt variant="row" tone={tone} style={[styles.title, HAS_OUR_WORDS.test(title) && styles.sentence]}>
           {title}
         </Txt>
         {caption ? (
@@ -59,5 +62,7 @@ const styles = StyleSheet.create({
     gap: space.gap,
     paddingVertical: space.tight,
   },
+  title: { textAlign: 'left' },
+  sentence: { writingDirection: 'ltr' },
   words: { flex: 1, gap: 1 },
 });

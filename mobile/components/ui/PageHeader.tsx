@@ -17,9 +17,9 @@ export function PageHeader({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <Inline style={styles.header}>
+    <Inline wraps={!back} style={styles.header}>
       {back && <IconDisc icon="chevron-back" label="Back" onPress={goBack} />}
-      <Txt variant={back ? 'heading' : 'page'} numberOfLines={2} style={styles.title}>
+      <Txt variant={back ? 'heading' : 'page'} numberOfLines={2} style={back ? styles.beside : styles.title}>
         {title}
       </Txt>
       {children}
@@ -34,5 +34,7 @@ const styles = StyleSheet.create({
     marginBottom: space.tight,
     paddingHorizontal: space.gutter,
   },
-  title: { flex: 1 },
+  // With large text, a tab's controls drop under its title.
+  title: { flexGrow: 1 },
+  beside: { flex: 1, minWidth: 0 },
 });

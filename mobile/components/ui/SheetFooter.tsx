@@ -10,5 +10,10 @@ export function SheetFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): Re
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.tight, backgroundColor: palette.card },
+  footer: {
+    alignItems: 'stretch',
+    paddingHorizontal: space.gutter,
+    paddingTop: space.tight,
+    backgroundColor: palette.card,
+  },
 });

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_BELOW = 620;
+const SHORT_BELOW = 660;
 
 /** A small phone, one on its side, or large text: what is pinned has to leave room for the content. */
 export function useShortWindow(): boolean {
