@@ -35,7 +35,7 @@ test('turning bring lists off drops the reminder, and deleting the account empti
   await openApp(maya, '/profile');
   await waitFor(() => expect(replaceScheduled.mock.lastCall[0]).toHaveLength(1));
   await press(/^Notifications/);
-  fireEvent(await screen.findByLabelText('Bring lists'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Bring lists' }));
   await waitFor(() => expect(replaceScheduled).toHaveBeenLastCalledWith([]));
 
   await press('Back');
