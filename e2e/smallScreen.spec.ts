@@ -19,3 +19,12 @@ test('a small phone shows an item under a drop-out card, and the chosen tab', as
   await page.goto(`/app/event/${id}?tab=photos`);
   await expect(page.getByRole('tab', { name: 'Photos' })).toBeInViewport({ ratio: 1 });
 });
+
+test('an event that cannot be fetched still has a way back', async ({ member, open }) => {
+  const page = await open(await member('Maya'), '/', { ...SMALL, serviceWorkers: 'block' });
+  await page.route('**/events/*', (route) => route.abort());
+  await page.goto(`/app/event/${crypto.randomUUID()}`);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
+});

@@ -2,7 +2,8 @@ import type { Point } from './places';
 
 /** About two kilometres, so that one pin alone has some surroundings. */
 const LEAST_DEGREES = 0.02;
-const MARGIN = 1.4;
+/** Room for a whole pin and its distance at the edge of a small phone's map. */
+const MARGIN = 1.65;
 
 /** The part of the world that a map shows: its centre, and its height and width in degrees. */
 export interface MapFrame extends Point {

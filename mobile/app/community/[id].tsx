@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CommunityView } from '@/components/communities/CommunityView';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { useRead } from '@/hooks/useRead';
 import { communityRead } from '@/store/features/communities';
 
@@ -11,6 +12,7 @@ export default function CommunityPage(): ReactNode {
   const read = useRead(communityRead, { id });
   return (
     <Page>
+      {!read.data && <PageHeader back title="Community" />}
       <Loaded read={read}>{(page) => <CommunityView page={page} />}</Loaded>
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, palette, radius } from '@/constants/theme';
 import { SheetContent, type SheetProps } from './SheetContent';
@@ -7,6 +7,13 @@ import { ToastHost } from './ToastHost';
 
 /** A dialog that holds the focus and closes on Escape, and spares the web 230 kB of gesture and animation code. */
 export function Sheet({ footer, ...content }: SheetProps): ReactNode {
+  // A sheet under this one loses its role, and would be read out as loose text.
+  useLayoutEffect(() => {
+    const covered = document.querySelector('[role=dialog]');
+    covered?.setAttribute('aria-hidden', 'true');
+    return () => covered?.removeAttribute('aria-hidden');
+  }, []);
+
   return (
     <Modal transparent aria-label={content.title} onRequestClose={content.onClose}>
       <View style={styles.scrim}>

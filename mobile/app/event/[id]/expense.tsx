@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ExpenseForm } from '@/components/costs/ExpenseForm';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { useRead } from '@/hooks/useRead';
 import { costsRead } from '@/store/features/costs';
 import { eventRead } from '@/store/features/events';
@@ -14,6 +15,7 @@ export default function ExpensePage(): ReactNode {
   if (!event.data || !costs.data)
     return (
       <Page ground="card">
+        <PageHeader back title="Expense" />
         <Loaded<unknown> read={event.data ? costs : event}>{() => null}</Loaded>
       </Page>
     );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EventView } from '@/components/events/EventView';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { useRead } from '@/hooks/useRead';
 import { eventRead } from '@/store/features/events';
 
@@ -11,6 +12,7 @@ export default function EventPage(): ReactNode {
   const read = useRead(eventRead, { id });
   return (
     <Page>
+      {!read.data && <PageHeader back title="Event" />}
       <Loaded read={read}>{(event) => <EventView stored={event} tab={tab} />}</Loaded>
     </Page>
   );

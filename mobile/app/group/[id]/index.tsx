@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GroupView } from '@/components/groups/GroupView';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { useRead } from '@/hooks/useRead';
 import { groupRead } from '@/store/features/groups';
 
@@ -11,6 +12,7 @@ export default function GroupPage(): ReactNode {
   const read = useRead(groupRead, { id });
   return (
     <Page>
+      {!read.data && <PageHeader back title="Group" />}
       <Loaded read={read}>{(group) => <GroupView key={id} group={group} tab={tab} />}</Loaded>
     </Page>
   );

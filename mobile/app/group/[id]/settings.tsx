@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GroupSettingsForm } from '@/components/groups/GroupSettingsForm';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { useRead } from '@/hooks/useRead';
 import { groupRead } from '@/store/features/groups';
 
@@ -12,6 +13,7 @@ export default function GroupSettingsPage(): ReactNode {
   if (read.data?.myRole === 'admin') return <GroupSettingsForm group={read.data} />;
   return (
     <Page ground="card">
+      <PageHeader back title="Group settings" />
       <Loaded read={read}>{() => <Redirect href={`/group/${id}`} />}</Loaded>
     </Page>
   );
