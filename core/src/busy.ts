@@ -6,8 +6,8 @@ export const MAX_BUSY_BLOCKS = 1000;
 export const MAX_BUSY_BLOCKS_WITH_PAST = 20_000;
 
 export const SUGGESTION_DAYS = 14;
-export const MAX_SUGGESTIONS = 3;
-export const SUGGESTION_STEP_MINUTES = 30;
+const MAX_SUGGESTIONS = 3;
+const SUGGESTION_STEP_MINUTES = 30;
 export const USUAL_PLAN_MINUTES = 120;
 /** From 08:00 to 22:00. */
 export const MAX_PLAN_MINUTES = 14 * 60;

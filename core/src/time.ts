@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
-export const MAX_SPAN_DAYS = 90;
+const MAX_SPAN_DAYS = 90;
 
 /** An ISO 8601 string, as the API has it, or epoch milliseconds, as the database has it. */
 export type Instant = string | number;

@@ -13,7 +13,7 @@ const SHARED_SCRIPT_TAG = /<script src="([^"]+\/__common-\w+\.js)" defer><\/scri
 const COMPRESSORS = { gz: promisify(gzip), br: promisify(brotliCompress) };
 
 /** Leaves the script that screens share for mobile/web/laterScripts.ts to fetch. */
-export async function deferSharedScript(): Promise<void> {
+async function deferSharedScript(): Promise<void> {
   const file = join(WEB_EXPORT, 'index.html');
   const page = await readFile(file, 'utf8');
   const [tag, url] = page.match(SHARED_SCRIPT_TAG) ?? assert.fail('The export has no shared script.');
@@ -23,7 +23,7 @@ export async function deferSharedScript(): Promise<void> {
   );
 }
 
-export async function addServiceWorker(): Promise<void> {
+async function addServiceWorker(): Promise<void> {
   const files = filesAt(WEB_EXPORT);
   const urls = files.map((file) => `/app/${relative(WEB_EXPORT, file).replaceAll(sep, '/')}`);
   await build({

@@ -94,7 +94,6 @@ const groupEvent = eventBasics.pick({
   endsAt: true,
   myRsvp: true,
 });
-export type GroupEvent = z.output<typeof groupEvent>;
 
 export const eventRoutes = {
   'GET /events': {

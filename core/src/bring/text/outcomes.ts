@@ -25,7 +25,7 @@ export interface Outcome {
   offers: { merge?: string; add?: string };
 }
 
-export function draftProblem({ label, quantity, unit, section, note }: DraftItem): string | null {
+function draftProblem({ label, quantity, unit, section, note }: DraftItem): string | null {
   return (
     itemLabelRule.problem(label) ??
     (quantity >= 1 ? null : `A count is a whole number from 1 to ${MAX_QUANTITY}`) ??

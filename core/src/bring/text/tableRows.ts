@@ -9,7 +9,7 @@ import { isContainer, MEASURES } from './vocabulary';
 const EMPTY_CELL = /^(?:\?+|-|tb[acd]|n\/a|true|false|[☐☑✓✔✅])$/i;
 
 /** "2", "2.00", "x2" or "2 bags" in a cell of its own. */
-export function readAmount(cell: string): Omit<Counted, 'label'> | null {
+function readAmount(cell: string): Omit<Counted, 'label'> | null {
   const [, digits, unit] = /^[x×]? ?(\d+)(?:[.,]00?|[x×])?(?: (\S+))?$/i.exec(withPlainDigits(cell)) ?? [];
   const quantity = asQuantity(digits);
   if (quantity === null || (unit && !isContainer(unit, quantity))) return null;

@@ -27,7 +27,7 @@ export const CONTAINERS = wordSet(`
 
 /** Counting words of scripts that put no space between a number and a word. */
 export const COUNTERS = '瓶个個本箱袋包盒罐枚缶只张張把条條份台块塊串병개캔봉박팩장';
-export const COUNTER_WORDS = wordSet('パック ケース 봉지 박스 상자 ขวด ถุง กล่อง กระป๋อง');
+const COUNTER_WORDS = wordSet('パック ケース 봉지 박스 상자 ขวด ถุง กล่อง กระป๋อง');
 
 /** "of", between a container and what is in it. */
 export const OF = wordSet('of de di med');
