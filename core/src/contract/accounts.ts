@@ -9,12 +9,9 @@ const mutedNotices = z.array(z.enum(NOTICE_AREAS)).max(NOTICE_AREAS.length);
 export const sessionAnswer = z.object({
   token: z.string(),
   user: z.object({ id: z.string(), authSubject: z.string(), handle: z.string().nullable() }),
-  formerGuestIds: z
-    .array(z.string())
-    .optional()
-    .meta({
-      description: 'The link guests who became this account, and whose unsent writes are now its own',
-    }),
+  formerGuestIds: z.array(z.string()).optional().meta({
+    description: 'The link guests who became this account, and whose unsent writes are now its own',
+  }),
 });
 export type SessionAnswer = z.output<typeof sessionAnswer>;
 
