@@ -31,10 +31,10 @@ async function pack(): Promise<string> {
   );
 }
 
-async function checkInstall(name: string, source: string): Promise<void> {
+async function checkInstall(name: string, binFolder: string, ...args: string[]): Promise<void> {
   const project = newProject(name);
-  await run(project, 'npm', 'install', '--prefer-offline', '--no-audit', '--no-fund', source);
-  await useInstalled(join(project, 'node_modules/.bin/social-plans'), project);
+  await run(project, 'npm', 'install', '--prefer-offline', '--no-audit', '--no-fund', ...args);
+  await useInstalled(join(project, binFolder, 'social-plans'), project);
   console.log(`Installed from ${name}, it works.`);
 }
 
@@ -50,8 +50,8 @@ async function checkUnpacked(): Promise<void> {
 const checks = process.argv.includes('--quick')
   ? [checkUnpacked()]
   : [
-      pack().then((tarball) => checkInstall('tarball', tarball)),
-      checkInstall('git', `git+${pathToFileURL(inProject('.git')).href}`),
+      pack().then((tarball) => checkInstall('tarball', 'bin', '--global', '--prefix', '.', tarball)),
+      checkInstall('git', 'node_modules/.bin', `git+${pathToFileURL(inProject('.git')).href}`),
     ];
 console.log('Building and installing, which takes minutes.');
 await Promise.allSettled(checks);

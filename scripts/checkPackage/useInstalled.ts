@@ -6,6 +6,7 @@ import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import type { Answer } from '@social-plans/core/contract';
+import { PHOTO_LONG_EDGE } from '@social-plans/core/photos';
 import sharp from 'sharp';
 import manifest from '../../package.json' with { type: 'json' };
 import { enrol, hoursOn, makeFriends, type Caller } from '../api';
@@ -57,13 +58,18 @@ async function planTogether(url: string): Promise<{ sam: Caller; paths: string[]
   assert.match(String(await download(`${url}/events/${eventId}/ics`, sam)), /SUMMARY:Potluck/);
 
   const body = new FormData();
-  const picture = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
+  // So wide that it is shrunk in a second process, which has to find sharp for itself.
+  const picture = sharp({
+    create: { width: 2 * PHOTO_LONG_EDGE, height: 48, channels: 3, background: 'teal' },
+  });
   body.append('file', new Blob([new Uint8Array(await picture.png().toBuffer())]), 'photo.png');
   const headers = { authorization: `Bearer ${maya.token}` };
   const upload = await fetch(`${url}/photos`, { method: 'POST', headers, body });
+  assert.equal(upload.status, 200, 'The photo was refused');
   const { storageId } = (await upload.json()) as Answer<'POST /photos'>;
   await maya.call(`POST /events/${eventId}/photos`, { storageId });
-  assert.equal((await sharp(await download(`${url}/photos/${storageId}`, sam)).metadata()).width, 64);
+  const { width } = await sharp(await download(`${url}/photos/${storageId}`, sam)).metadata();
+  assert.equal(width, PHOTO_LONG_EDGE);
   return { sam, paths: [`/plans/${plan.id}`, list, `/photos/${storageId}`] };
 }
 
