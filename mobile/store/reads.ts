@@ -18,8 +18,9 @@ interface Entry extends ReadAddress {
   /** A write was confirmed after the request under way set out. */
   overtaken: boolean;
   fetchedAt: number;
-  /** How many pages are held, and whether the next request only adds one. */
+  /** How many pages are wanted and held, and whether the next request only adds one. */
   pages: number;
+  heldPages: number;
   extending: boolean;
 }
 
@@ -63,6 +64,7 @@ export function openReads(
       stale: true,
       fetchedAt: 0,
       pages: 1,
+      heldPages: 1,
       ...idle,
     };
     entries.set(key, entry);
@@ -99,7 +101,7 @@ export function openReads(
   async function refresh(entry: Entry): Promise<void> {
     if (closed || entry.loading || entry.watchers === 0 || !(entry.stale || entry.extending)) return;
     const before = valueOf(entry);
-    const { route, args } = entry;
+    const { route, args, pages } = entry;
     Object.assign(entry, { loading: true, overtaken: false, extending: !entry.stale, stale: false });
     const { isError } = await store.dispatch(
       serverApi.endpoints.read.initiate({ route, args }, { subscribe: false, forceRefetch: true }),
@@ -111,6 +113,7 @@ export function openReads(
       return retry.later();
     }
     entry.fetchedAt = Date.now();
+    if (!isError) entry.heldPages = pages;
     if (valueOf(entry) !== before) void save(entry);
     if (![...entries.values()].some((each) => each.watchers > 0 && each.stale)) retry.reset();
     return refresh(entry);
@@ -143,7 +146,8 @@ export function openReads(
     reload: (address) => invalidate(entryFor(address)),
     loadMore(address) {
       const entry = entryFor(address);
-      if (entry.extending || !(valueOf(entry) as Page | undefined)?.nextCursor) return;
+      // FlashList reports its end again with every change of its data.
+      if (entry.pages > entry.heldPages || !(valueOf(entry) as Page | undefined)?.nextCursor) return;
       entry.pages++;
       if (entry.loading) entry.stale = true;
       else entry.extending = true;
