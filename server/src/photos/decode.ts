@@ -74,7 +74,7 @@ export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
     // The app shrinks its photos itself, so they never need this.
     const isLarge = Math.max(header.width, header.height) > PHOTO_LONG_EDGE;
     const source = isLarge
-      ? sharp(await shrinkApart(bytes, PATIENCE.seconds).catch(refuseAsDamaged))
+      ? sharp((await shrinkApart(bytes, PATIENCE.seconds)) ?? refuseAsDamaged())
       : original;
     const { data: full, info } = await source
       .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import modules from 'node:module';
 import { promisify } from 'node:util';
 import { PHOTO_LONG_EDGE } from '@social-plans/core/photos';
@@ -16,9 +16,10 @@ process.stdin.toArray().then(async (chunks) => {
 
 /**
  * Shrinks a large picture to an upright PNG in a process of its own. In the server's, the allocator would keep
- * what each decoding thread once used, which adds up to several times the largest picture.
+ * what each decoding thread once used, which adds up to several times the largest picture. Null means that
+ * the picture cannot be decoded in time.
  */
-export async function shrinkApart(bytes: Buffer, seconds: number): Promise<Buffer> {
+export async function shrinkApart(bytes: Buffer, seconds: number): Promise<Buffer | null> {
   const sharpPath = modules.createRequire(import.meta.url).resolve('sharp');
   const running = promisify(execFile)(process.execPath, ['--eval', PROGRAM, sharpPath], {
     encoding: 'buffer',
@@ -27,5 +28,12 @@ export async function shrinkApart(bytes: Buffer, seconds: number): Promise<Buffe
   });
   // If it ends early, its exit code says so.
   running.child.stdin!.on('error', () => undefined).end(bytes);
-  return (await running).stdout;
+  try {
+    return (await running).stdout;
+  } catch (error) {
+    const { code, killed } = error as ExecFileException;
+    if (killed || typeof code === 'number') return null;
+    // It could not start, or the system ended it, so another try may succeed.
+    throw error;
+  }
 }

@@ -109,6 +109,17 @@ test('what is no photo, is damaged or is too large gets a refusal that says so, 
   expect((await upload(member, noisy)).status).toBe(200);
 });
 
+test('a large photo is called damaged when it is, and not when its decoder is killed', async ({
+  onTestFinished,
+}) => {
+  const member = await world.member('Maya');
+  const wide = await plainPicture(4000, 400).jpeg().toBuffer();
+  expect((await upload(member, wide.subarray(0, wide.length / 2))).body.error.message).toMatch(/damaged/);
+  onTestFinished(vi.unstubAllEnvs);
+  vi.stubEnv('NODE_OPTIONS', '--import=data:text/javascript,process.kill(process.pid,9)');
+  expect((await upload(member, wide)).status).toBe(500);
+});
+
 test('a request that is not a form with one file is bad input', async () => {
   const member = await world.member('Maya');
   const two = photoForm(await jpeg());
