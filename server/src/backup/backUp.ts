@@ -12,7 +12,7 @@ import type { Db } from '../db/types';
 import { pathOf, SIZES, syncFolder } from '../photos/files';
 import { SetupError, type Settings } from '../settings';
 import { FORMAT, type Entry, type Header, type Totals } from './format';
-import { rowsOf, tablesAfter } from './rows';
+import { liftTimeLimits, rowsOf, tablesAfter } from './rows';
 
 const CHARACTERS_PER_WRITE = 64 * 1024;
 
@@ -79,6 +79,7 @@ async function* contents(
       try {
         if (settings.DATABASE_URL)
           await sql`set transaction isolation level repeatable read, read only`.execute(tx);
+        await liftTimeLimits(tx, settings);
         if ((await appliedMigrations(tx)).length !== migrations.length)
           throw new SetupError('The database was upgraded during the backup. Run it again.');
         done = !tables.has('photos') || (yield* newPhotos(tx));

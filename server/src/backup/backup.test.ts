@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import * as files from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
@@ -17,7 +18,7 @@ import { backUp } from './backUp';
 import { restore } from './restore';
 
 vi.mock('node:fs/promises', { spy: true });
-const { readFile } = await vi.importActual('node:fs/promises');
+const { readFile, rename } = await vi.importActual('node:fs/promises');
 
 const world = testWorld();
 const source = () => world.server.services.settings;
@@ -105,6 +106,20 @@ test('photos deleted and added during a backup leave no row without its files, n
   expect(lostPhotos).toBe(0);
   expect(await contentsOf(target)).toEqual(await contentsOf(source()));
   expect(photoFiles(target)).toHaveLength(2 * (await contentsOf(target)).photos.length);
+});
+
+test.runIf(postgresUrl)("slow photos outlast the database's limit on idle transactions", async () => {
+  await partyWithPhotos(1);
+  const url = new URL(source().DATABASE_URL);
+  url.searchParams.set('idle_in_transaction_session_timeout', '1000');
+  duringBackup(() => sleep(1500));
+  const { file } = await backup({ ...source(), DATABASE_URL: url.href });
+
+  const target = await emptyInstall();
+  url.pathname = new URL(target.DATABASE_URL).pathname;
+  vi.mocked(files.rename).mockImplementationOnce((...args) => sleep(1500).then(() => rename(...args)));
+  await restore({ ...target, DATABASE_URL: url.href }, file);
+  expect(await contentsOf(target)).toEqual(await contentsOf(source()));
 });
 
 test('a photo whose file is lost is reported, and the rest is saved', async () => {

@@ -10,7 +10,7 @@ import type { Db } from '../db/types';
 import { pathOf, SIZES, syncFolder } from '../photos/files';
 import { SetupError, type Settings } from '../settings';
 import { damaged, FORMAT, openBackup, type OpenBackup, type Totals } from './format';
-import { columnList, rowsOf, suspendReferences, tablesAfter } from './rows';
+import { columnList, liftTimeLimits, rowsOf, suspendReferences, tablesAfter } from './rows';
 
 const ROWS_PER_INSERT = 100;
 
@@ -99,6 +99,7 @@ async function restoreInto(db: Db, settings: Settings, backup: OpenBackup, file:
   const { migrations } = backup.header;
   const tables = await tablesAfter(migrations);
   return changeSchema(db, settings, async (tx) => {
+    await liftTimeLimits(tx, settings);
     // A server may have started on it since the first look.
     if ((await migrate(tx, migrations)).length < migrations.length) throw occupied(settings);
     await mkdir(waitingRoom(settings), { recursive: true });

@@ -37,6 +37,15 @@ export async function tablesAfter(migrationNames: string[]): Promise<Map<string,
 export const columnList = (columns: string[]): RawBuilder<unknown> =>
   sql.join(columns.map((name) => sql.id(name)));
 
+/** A PostgreSQL that limits the server's short transactions would otherwise end this long one. */
+export async function liftTimeLimits(tx: Db, { DATABASE_URL }: Settings): Promise<void> {
+  if (!DATABASE_URL) return;
+  await sql`select set_config(name, '0', true) from pg_settings
+    where name in ('statement_timeout', 'idle_in_transaction_session_timeout', 'transaction_timeout')`.execute(
+    tx,
+  );
+}
+
 /** A table's rows as arrays, holding only a few in memory. `tx` must be in a transaction. */
 export async function* rowsOf(
   tx: Db,
