@@ -15,6 +15,16 @@ export const ABANDONED_MS = 10_000;
 const OTHER_PROCESSES = `select pid from pg_stat_activity
   where application_name = '${CHANNEL}' and datname = current_database() and pid != pg_backend_pid()`;
 
+/** Any user of the database can notify any channel, and an error in pg's listener would end the process. */
+function unpack(payload = ''): [sender: string, channel: string, message: unknown] | undefined {
+  try {
+    const [sender, channel, message] = JSON.parse(payload);
+    return [sender, channel, message];
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * LISTEN/NOTIFY, whose payloads must stay under 8,000 bytes. A message is sent after its write's commit, so it can
  * be lost, but only with the sender's one connection. Whoever sees such a connection break publishes a gap.
@@ -50,8 +60,8 @@ export async function postgresBus(
   }
 
   function hear({ payload, processId }: pg.Notification): void {
-    const [sender, channel, message] = JSON.parse(payload!) as [string, string, unknown];
-    if (sender === self) return;
+    const [sender, channel, message] = unpack(payload) ?? [];
+    if (channel === undefined || sender === self) return;
     peers.set(processId, channel === GOODBYE);
     local.publish(channel, message);
   }

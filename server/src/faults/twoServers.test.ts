@@ -1,4 +1,5 @@
 import { SOCKET_SIGNED_OUT } from '@social-plans/core';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { inboxOf, potluck } from '../bring/testing/party';
 import { openDatabase } from '../db/open';
@@ -77,6 +78,13 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL and one photo folder'
     expect(await watching.closed).toBe(1012);
     await load.untilCounted('acknowledged', 40);
     await load.finish();
+  });
+
+  test("outlive someone else's NOTIFY on their channel", async () => {
+    const heard = new Promise((resolve) => world.server.services.database.bus.subscribe('later', resolve));
+    for (const payload of ['', 'null', 'hello', '["peer", "later", 1]'])
+      await sql`select pg_notify('social_plans', ${payload})`.execute(world.db);
+    expect(await heard).toBe(1);
   });
 
   test('send a reminder once when both run their jobs at the same moment', async ({ onTestFinished }) => {
