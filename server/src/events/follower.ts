@@ -1,3 +1,5 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../db/tables';
 import { endPersonalAccess } from '../eventLinks/removal';
 import type { Follower, Writer } from '../http/context';
 import { loadEvent, type EventRow } from './access';
@@ -6,7 +8,10 @@ import { addGuests } from './guests';
 import { handOver } from './handOver';
 import { dropGuest, stepOut } from './rsvp';
 
-function placesOf({ db }: Writer, userId: string) {
+function placesOf(
+  { db }: Writer,
+  userId: string,
+): SelectQueryBuilder<Tables, 'eventGuests' | 'events', { id: string }> {
   return db
     .selectFrom('eventGuests')
     .innerJoin('events', 'events.id', 'eventId')

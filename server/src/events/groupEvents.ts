@@ -1,6 +1,8 @@
 import { isoSpan, type RsvpValue } from '@social-plans/core';
 import type { Answer } from '@social-plans/core/contract';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
 import { PERSON_COLUMNS } from '../accounts/users';
+import type { Tables } from '../db/tables';
 import type { Db } from '../db/types';
 import { groupById, memberIdsOf, type GroupRow } from '../groups/access';
 import type { ReadContext, Reader, Writer } from '../http/context';
@@ -18,8 +20,14 @@ export interface EventOutline {
   myRsvp: RsvpValue | null;
 }
 
+type GroupEventsQuery = SelectQueryBuilder<
+  Omit<Tables, 'eventGuests'> & { eventGuests: Nullable<Tables['eventGuests']> },
+  'memberships' | 'events' | 'eventGuests',
+  object
+>;
+
 /** The events of my groups, without those that ended before I joined and those whose host removed me. */
-function eventsOfMyGroups(db: Db, userId: string) {
+function eventsOfMyGroups(db: Db, userId: string): GroupEventsQuery {
   return db
     .selectFrom('memberships')
     .innerJoin('events', 'events.groupId', 'memberships.groupId')
@@ -44,7 +52,7 @@ function eventsOfMyGroups(db: Db, userId: string) {
  * The group events of which I am not a guest, and see only the title, host and time. Select from `events`;
  * `eventGuests.rsvp` is "declined" for those that I turned down.
  */
-export function eventsOpenTo(db: Db, userId: string) {
+export function eventsOpenTo(db: Db, userId: string): GroupEventsQuery {
   return eventsOfMyGroups(db, userId).where((eb) =>
     eb('eventGuests.removed', 'is', null).or('eventGuests.removed', '=', 1),
   );

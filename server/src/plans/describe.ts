@@ -1,18 +1,10 @@
 import { isoSpan } from '@social-plans/core';
+import { groupedBy } from '@social-plans/core/bring/order';
 import type { TalliedPlan } from '@social-plans/core/contract';
 import { suggestedSlot, tallyOf, yetToAnswer } from '@social-plans/core/plans';
 import { PERSON_COLUMNS } from '../accounts/users';
 import type { Reader } from '../http/context';
 import type { PlanRow } from './access';
-
-function indexBy<Item>(items: Item[], keyOf: (item: Item) => string): (key: string) => Item[] {
-  const index = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!index.get(key)?.push(item)) index.set(key, [item]);
-  }
-  return (key) => index.get(key) ?? [];
-}
 
 /** Three queries, however many plans there are. */
 export async function describePlans({ db, now }: Reader, plans: PlanRow[]): Promise<TalliedPlan[]> {
@@ -41,13 +33,17 @@ export async function describePlans({ db, now }: Reader, plans: PlanRow[]): Prom
     .orderBy('planPeople.createdAt')
     .orderBy('planPeople.userId')
     .execute();
-  const votesOn = indexBy(votes, ({ slotId }) => slotId);
-  const slotsIn = indexBy(allSlots, ({ planId }) => planId);
-  const peopleIn = indexBy(allPeople, ({ planId }) => planId);
+  const votesOn = groupedBy(votes, ({ slotId }) => slotId);
+  const slotsIn = groupedBy(allSlots, ({ planId }) => planId);
+  const peopleIn = groupedBy(allPeople, ({ planId }) => planId);
 
   return plans.map((plan) => {
-    const people = peopleIn(plan.id);
-    const slots = slotsIn(plan.id).map((slot) => ({ ...slot, ...isoSpan(slot), votes: votesOn(slot.id) }));
+    const people = peopleIn.get(plan.id) ?? [];
+    const slots = (slotsIn.get(plan.id) ?? []).map((slot) => ({
+      ...slot,
+      ...isoSpan(slot),
+      votes: votesOn.get(slot.id) ?? [],
+    }));
     return {
       ...plan,
       people,

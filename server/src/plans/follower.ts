@@ -1,9 +1,14 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../db/tables';
 import type { Follower, Writer } from '../http/context';
 import { notify } from '../inbox/notify';
 import { planById } from './access';
 import { hintPlanChanged, voterIdsOf } from './people';
 
-function plansOf({ db }: Writer, userId: string) {
+function plansOf(
+  { db }: Writer,
+  userId: string,
+): SelectQueryBuilder<Tables, 'planPeople' | 'plans', { id: string }> {
   return db
     .selectFrom('planPeople')
     .innerJoin('plans', 'plans.id', 'planId')
