@@ -182,6 +182,14 @@ test('neither command overwrites anything, and a backup that fails leaves no fil
   ]);
 });
 
+test.runIf(postgresUrl)('of two restores that both find the database empty, one is refused', async () => {
+  const [{ file }, target] = [await backup(), await emptyInstall()];
+  const outcomes = await Promise.allSettled([restore(target, file), restore(target, file)]);
+  expect(outcomes.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
+    expect.stringContaining('never overwrites'),
+  ]);
+});
+
 test("a later release backs up its new tables unasked, skips others' tables, and restores this release's backup", async ({
   onTestFinished,
 }) => {

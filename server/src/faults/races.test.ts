@@ -2,6 +2,9 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { potluck } from '../bring/testing/party';
+import { myFriendship } from '../friends/access';
+import { endFriendship } from '../friends/requests';
+import { inTransaction } from '../http/context';
 import { formGroup } from '../testing/groups';
 import { postgresUrl, testWorld } from '../testing/world';
 import { eventually, request } from './testing/processes';
@@ -63,6 +66,10 @@ async function race(writes, round) {
   expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
   return replies[order.indexOf(writes[0])].status;
 }
+
+const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+const untilOneWaits = () =>
+  eventually(async () => expect((await waiters.execute(world.db)).rows).toHaveLength(1));
 
 const guestRows = (userId) =>
   world.db
@@ -138,6 +145,27 @@ test(
   },
 );
 
+test.runIf(postgresUrl).each(['/circles', '/todos'])(
+  'POST %s waits for an unfriending under way',
+  async (path) => {
+    const [maya, sam] = await world.friends('Maya', 'Sam');
+    const { id } = await maya.post('/friendships', { userId: sam.id });
+    const bodies = {
+      '/circles': { name: 'Close', memberIds: [sam.id] },
+      '/todos': { title: 'Call', mode: 'assigned', assigneeId: sam.id },
+    };
+    let reply;
+    await inTransaction(world.server.services, async (writer) => {
+      const ctx = { ...writer, me: sam };
+      await endFriendship(ctx, (await myFriendship(ctx, id)).row);
+      reply = maya.send('POST', path, bodies[path]);
+      await Promise.race([reply, untilOneWaits()]);
+    });
+    expect((await reply).status).toBeOneOf([200, 403]);
+    expect(await rowsNaming(sam.id, ['circleMembers.userId', 'todos.assigneeId'])).toEqual([]);
+  },
+);
+
 test("writes that race a group's deletion get a plain answer", { timeout: ROUNDS * 20_000 }, async () => {
   const maya = await world.member('Maya');
   for (let round = 0; round < ROUNDS; round++) {
@@ -164,12 +192,11 @@ test.runIf(postgresUrl)('marking a chat as read while its group is being deleted
   const maya = await world.member('Maya');
   const { id } = await formGroup(world, maya);
   await world.db.deleteFrom('readMarks').where('groupId', '=', id).execute();
-  const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   let reply;
   await world.db.transaction().execute(async (tx) => {
     await tx.deleteFrom('groups').where('id', '=', id).execute();
     reply = maya.send('POST', `/groups/${id}/messages/read`, {});
-    await eventually(async () => expect((await waiters.execute(world.db)).rows).toHaveLength(1));
+    await untilOneWaits();
   });
   expect((await reply).status).toBe(404);
 });

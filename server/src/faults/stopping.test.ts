@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Agent, request as httpRequest } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiAs, signUp } from '../testing/remote';
 import { socketOf } from '../testing/socket';
@@ -38,7 +39,9 @@ test('SIGTERM closes the sockets, answers the requests under way and cuts off wh
   await first.disconnected;
   expect(await second.complete()).toBe(200);
 
-  const next = await exitCode.then(serve);
-  expect([await stalled.status, await exitCode]).toEqual(['cut off', 0]);
+  expect(await stalled.status).toBe('cut off');
+  // Left to ws, the unresponsive socket would keep the process for another 22 seconds.
+  expect(await Promise.race([exitCode, sleep(15_000, 'still running', { ref: false })])).toBe(0);
+  const next = await serve();
   expect((await apiAs(next.url, maya.token).get('/me')).displayName).toBe('Second');
 });
