@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Rule } from '@/components/ui/Rule';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { palette, radius, space } from '@/constants/theme';
@@ -51,12 +52,13 @@ export function NoticeRow({ notice: { kind, text, path, createdAt }, isNew, now,
         {isNew && <View style={styles.dot} />}
       </Tap>
       {answer ? <View style={styles.answer}>{answer}</View> : null}
+      <Rule />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 4, paddingVertical: space.gap, borderBottomWidth: 1, borderBottomColor: palette.divider },
+  row: { gap: 4, paddingVertical: space.gap },
   main: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   disc: {
     width: DISC,

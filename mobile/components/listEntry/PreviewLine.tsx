@@ -7,10 +7,11 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Inline } from '@/components/ui/Inline';
+import { Rule } from '@/components/ui/Rule';
 import { Tag } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { palette, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 interface Props {
   outcome: Outcome;
@@ -48,7 +49,7 @@ export function PreviewLine({ outcome, context, isOpen, onToggle, onChange }: Pr
     <Chip key={index} label={label} onPress={() => onChange(chosen)} />
   ));
   return (
-    <View role="group" aria-label={row.item.label} style={!isOpen && styles.ruled}>
+    <View role="group" aria-label={row.item.label}>
       <Inline>
         <Tap aria-expanded={isOpen} onPress={onToggle} style={styles.main}>
           <View style={styles.words}>
@@ -67,12 +68,12 @@ export function PreviewLine({ outcome, context, isOpen, onToggle, onChange }: Pr
         {chips.length === 1 && chips}
       </Inline>
       {chips.length > 1 && <ChipRow>{chips}</ChipRow>}
+      {!isOpen && <Rule />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ruled: { borderBottomWidth: 1, borderBottomColor: palette.divider },
   main: {
     flex: 1,
     minHeight: 56,

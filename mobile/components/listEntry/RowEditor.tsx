@@ -8,8 +8,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
 import { Inline } from '@/components/ui/Inline';
+import { Rule } from '@/components/ui/Rule';
 import { Stepper } from '@/components/ui/Stepper';
-import { palette, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 interface Props {
   row: PreviewRow;
@@ -94,17 +95,13 @@ export function RowEditor({ row, onChange, onDone }: Props): ReactNode {
         )}
         <Chip role="button" selected label="Done" onPress={onDone} />
       </ChipRow>
+      <Rule />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: {
-    gap: space.tight,
-    paddingBottom: space.tight,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  editor: { gap: space.tight, paddingBottom: space.tight },
   narrow: { flex: 2 },
   wide: { flex: 3 },
 });

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { palette, radius } from '@/constants/theme';
-import { Txt } from './Txt';
+import { StyleSheet } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
+import { typeface } from '@/constants/theme';
+
+const SIZE = 20;
 
 /** A count on its parent's top right corner. The parent's label should say it too. */
 export function Badge({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
-    <View style={styles.badge} aria-hidden>
-      <Txt variant="label" tone="card" maxFontSizeMultiplier={1.2}>
-        {count > 99 ? '99+' : count}
-      </Txt>
-    </View>
+    <PaperBadge aria-hidden allowFontScaling={false} size={SIZE} style={styles.badge}>
+      {count > 99 ? '99+' : count}
+    </PaperBadge>
   );
 }
 
@@ -20,12 +20,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -4,
     right: -4,
-    minWidth: 20,
-    height: 20,
     paddingHorizontal: 5,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: palette.alert,
+    fontFamily: typeface.bold,
+    fontSize: 12,
+    // Paper divides its own by the font scale, which this text ignores.
+    lineHeight: SIZE,
   },
 });

@@ -2,11 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '@/constants/theme';
+import { Rule } from './Rule';
 
 /** Pinned under a page's scrolling part. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: Math.max(bottom, 16) }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, 16) }]}>
+      <Rule atTop />
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -14,8 +20,6 @@ const styles = StyleSheet.create({
     gap: space.tight,
     paddingHorizontal: space.gutter,
     paddingTop: space.gap,
-    borderTopWidth: 1,
-    borderTopColor: palette.divider,
     backgroundColor: palette.card,
   },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { Rule } from './Rule';
 import { Tap } from './Tap';
 import { Txt, type Tone } from './Txt';
 
@@ -38,7 +39,7 @@ export function ListRow({ title, caption, tone, icon, leading, children, onPress
     </>
   );
   return (
-    <View style={[styles.row, !last && styles.ruled]}>
+    <View style={styles.row}>
       {onPress ? (
         <Tap onPress={onPress} style={styles.main}>
           {content}
@@ -47,13 +48,13 @@ export function ListRow({ title, caption, tone, icon, leading, children, onPress
         <View style={styles.main}>{content}</View>
       )}
       {children}
+      {!last && <Rule />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
-  ruled: { borderBottomWidth: 1, borderBottomColor: palette.divider },
   main: {
     flex: 1,
     minHeight: 58,

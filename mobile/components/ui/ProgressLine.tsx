@@ -1,32 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius } from '@/constants/theme';
+import { ProgressBar } from 'react-native-paper';
+import { radius } from '@/constants/theme';
 
-export function ProgressLine({
-  done,
-  total,
-  label,
-}: {
+interface Props {
   done: number;
   total: number;
   label: string;
-}): ReactNode {
+}
+
+export function ProgressLine({ done, total, label }: Props): ReactNode {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={done}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${total > 0 ? (100 * done) / total : 0}%` }]} />
+    // On the web, Paper's bar is as tall as its parent.
+    <View style={styles.line}>
+      <ProgressBar
+        progress={total > 0 ? done / total : 0}
+        aria-label={label}
+        // Paper calls every visible bar busy, and its value does not reach a browser.
+        aria-busy={false}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        style={styles.line}
+        fillStyle={styles.line}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { height: 8, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: palette.divider },
-  fill: { height: '100%', borderRadius: radius.pill, backgroundColor: palette.progress },
-});
+const styles = StyleSheet.create({ line: { height: 8, borderRadius: radius.pill } });
