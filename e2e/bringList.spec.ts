@@ -164,7 +164,7 @@ test('the host claims for a guest without an account, and cancelling locks the l
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test('the filters show what is needed and what is mine, and typed text outlives a look at Info', async ({
+test('the filters show what is needed and what is mine, and typed text outlives a look at Info and a restart', async ({
   party,
 }) => {
   const { sam, jo, path, claim, listOf } = party;
@@ -184,6 +184,13 @@ test('the filters show what is needed and what is mine, and typed text outlives 
   await field.fill('2 bags of lim');
   for (const name of ['Info', 'Bring list']) await page.getByRole('tab', { name }).click();
   await expect(field).toHaveValue('2 bags of lim');
+  await page.reload();
+  await expect(field).toHaveValue('2 bags of lim');
+
+  await field.press('Enter');
+  await page.reload();
+  await expect(row(page, 'lim')).toBeVisible();
+  await expect(field).toHaveValue('');
 });
 
 test("stepping in keeps my own dish's nut warning, and a dismissed card stays away", async ({ party }) => {

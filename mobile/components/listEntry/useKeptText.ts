@@ -1,13 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useClient } from '@/hooks/useClient';
 
-const kept = new Map<string, string>();
-
-/** Typed text that is still there after a visit to another tab or page. */
+/** Typed text that is still there after a visit to another page, or a restart. Signing out wipes it. */
 export function useKeptText(key: string): [string, (text: string) => void] {
-  const [text, setText] = useState(kept.get(key) ?? '');
+  const { drafts } = useClient().current();
+  const [text, setText] = useState<string>();
+
+  useEffect(() => {
+    void drafts?.load<{ text: string }>(key).then((kept) => setText((typed) => typed ?? kept?.text));
+  }, [drafts, key]);
+
   function change(typed: string): void {
-    kept.set(key, typed);
     setText(typed);
+    void drafts?.save(key, typed ? { text: typed } : null);
   }
-  return [text, change];
+  return [text ?? '', change];
 }

@@ -50,7 +50,7 @@ function isPaste(before: string, after: string): boolean {
 /** The text stays in the field until it is on the list, so nothing typed is lost to a refusal or a cancel. */
 export function useQuickAdd(context: ListContext): QuickAddState {
   const apply = useApplyChanges(context);
-  const [text, setText] = useKeptText(`${context.myId} ${context.event.id}`);
+  const [text, setText] = useKeptText(`bring:${context.event.id}`);
   const [isMine, setMine] = useState(false);
   const [notice, setNotice] = useState<Notice | null>(null);
   const [preview, setPreview] = useState<Preview | null>(null);
