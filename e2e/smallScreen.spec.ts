@@ -28,3 +28,21 @@ test('an event that cannot be fetched still has a way back', async ({ member, op
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 });
+
+for (const [name, path] of Object.entries({
+  'an event link': '/join/abc',
+  "a friend's link": '/invite/abc',
+  "an event's form": `/event/${crypto.randomUUID()}/edit`,
+})) {
+  test(`${name} has a way back while no answer comes`, async ({ member, open }) => {
+    const page = await open(await member('Maya'), '/', { ...SMALL, serviceWorkers: 'block' });
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('inviteUrl'));
+    await page.route(
+      ({ pathname }) => !pathname.startsWith('/app'),
+      () => {},
+    );
+    await page.goto(`/app${path}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
+  });
+}

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
 import { Scroll } from '@/components/ui/Scroll';
+import { space } from '@/constants/theme';
 import { useOptionalMe } from '@/hooks/useMe';
 import type { ReadResult } from '@/hooks/useRead';
 import { isPassing } from '@/services/http';
+import { goBack } from '@/utils/navigation';
 
 interface Props<Data> {
   read: ReadResult<Data>;
@@ -22,6 +25,7 @@ export function LinkPage<Data>({ read, children }: Props<Data>): ReactNode {
   return (
     <Page>
       <Scroll contentContainerStyle={styles.content}>
+        {me && <IconDisc icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />}
         {failure && !isPassing(failure) ? (
           <EmptyState icon="unlink-outline" text={failure.message}>
             {me && <Button small label="Go to my events" onPress={() => router.replace('/')} />}
@@ -34,4 +38,7 @@ export function LinkPage<Data>({ read, children }: Props<Data>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 72 } });
+const styles = StyleSheet.create({
+  content: { paddingTop: 72 },
+  back: { position: 'absolute', top: 0, start: space.gutter },
+});

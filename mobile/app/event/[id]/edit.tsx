@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EditEventForm } from '@/components/events/EditEventForm';
 import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import { useRead } from '@/hooks/useRead';
 import { eventRead } from '@/store/features/events';
@@ -14,6 +15,7 @@ export default function EditEventPage(): ReactNode {
   if (event || failure) return <Redirect href={`/event/${id}`} />;
   return (
     <Page ground="card">
+      <PageHeader back title="Edit event" />
       <Spinner />
     </Page>
   );
