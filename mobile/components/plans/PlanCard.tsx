@@ -34,7 +34,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
         </Txt>
         <Txt tone="mutedOnPage">
           {plural(plan.slots.length, 'time')} proposed
-          {best && `. Best so far: ${momentText(best.startsAt, viewerZone)}`}
+          {best && `\nBest so far: ${momentText(best.startsAt, viewerZone)}`}
         </Txt>
       </Tap>
       <Button

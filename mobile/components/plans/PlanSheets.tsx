@@ -86,7 +86,7 @@ export function PlanSheets({ plan, sheet: { kind, slotId }, editable, onSwitch }
     <Sheet title="Plan options" onClose={onClose}>
       <View>
         <ListRow
-          icon="pencil-outline"
+          icon="create-outline"
           title="Edit and invite"
           caption="The title, the place and more friends"
           onPress={() => {

@@ -82,7 +82,7 @@ export function SlotDrafts({ slots, inviteeIds, groupId, onChange }: Props): Rea
             tone={hasEnded(slot, now) ? 'alert' : 'ink'}
           >
             <IconDisc
-              icon="pencil-outline"
+              icon="create-outline"
               ground="field"
               label={`Change ${spanText(slot, viewerZone)}`}
               onPress={() => setEditing({ slot })}

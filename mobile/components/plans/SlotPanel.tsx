@@ -56,9 +56,14 @@ export function SlotPanel({ plan, slot, highlight, over, locked, onOpen }: Props
             <Txt variant="row">{dayText(slot.startsAt, viewerZone)}</Txt>
             {highlight ? <Tag accent label={highlight} /> : over && <Tag label="Passed" />}
           </Inline>
-          <Txt variant="meta" tone="muted">
-            {hoursText(slot, viewerZone)} · {tally}
-          </Txt>
+          <Inline wraps style={styles.facts}>
+            <Txt variant="meta" style={styles.fact}>
+              {hoursText(slot, viewerZone)}
+            </Txt>
+            <Txt variant="meta" tone="muted" style={styles.fact}>
+              {tally}
+            </Txt>
+          </Inline>
           {note ? (
             <Txt variant="meta" tone="muted">
               {note}
@@ -92,4 +97,6 @@ const styles = StyleSheet.create({
   outlined: { borderColor: palette.ink },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   words: { flex: 1, gap: 2 },
+  facts: { rowGap: 0, columnGap: space.gap },
+  fact: { flexShrink: 1 },
 });
