@@ -1,14 +1,14 @@
 import { spanText } from '@social-plans/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Footer } from '@/components/ui/Footer';
+import { Gap } from '@/components/ui/Gap';
 import { Inline } from '@/components/ui/Inline';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
-import { space } from '@/constants/theme';
 import { useRead } from '@/hooks/useRead';
 import { groupEventsRead } from '@/store/features/events';
 import { plansRead } from '@/store/features/plans';
@@ -27,6 +27,12 @@ export function GroupEvents({ groupId }: { groupId: string }): ReactNode {
       title,
       caption: `Voting on ${slots.length} times`,
     }));
+  const upcoming = read.data?.events.map((event) => ({
+    path: `/event/${event.id}` as const,
+    icon: 'calendar-outline' as const,
+    title: event.title,
+    caption: `${spanText(event, viewerZone)} · ${event.myRsvp ? ANSWER_LABELS[event.myRsvp] : 'Not answered'}`,
+  }));
 
   function loadMore(): void {
     read.loadMore();
@@ -34,48 +40,39 @@ export function GroupEvents({ groupId }: { groupId: string }): ReactNode {
   }
 
   return (
-    <Loaded read={read}>
-      {({ events }) => (
-        <List
-          data={[
-            ...voting,
-            ...events.map((event) => ({
-              path: `/event/${event.id}` as const,
-              icon: 'calendar-outline' as const,
-              title: event.title,
-              caption: `${spanText(event, viewerZone)} · ${event.myRsvp ? ANSWER_LABELS[event.myRsvp] : 'Not answered'}`,
-            })),
-          ]}
-          keyExtractor={({ path }) => path}
-          renderItem={({ item: { path, ...row } }) => <ListRow {...row} onPress={() => router.push(path)} />}
-          onEndReached={loadMore}
-          ListHeaderComponent={
-            <Inline style={styles.actions}>
-              <Button
-                small
-                grow
-                label="New event"
-                onPress={() => router.push({ pathname: '/event/new', params: { groupId } })}
+    <>
+      <List
+        data={upcoming ? [...voting, ...upcoming] : []}
+        keyExtractor={({ path }) => path}
+        renderItem={({ item: { path, ...row } }) => <ListRow {...row} onPress={() => router.push(path)} />}
+        onEndReached={loadMore}
+        ListHeaderComponent={Gap}
+        ListEmptyComponent={
+          <Loaded read={read}>
+            {() => (
+              <EmptyState
+                icon="calendar-outline"
+                text="Nothing is coming up. Post an event, or a plan to vote on."
               />
-              <Button
-                small
-                grow
-                kind="secondary"
-                label="New plan"
-                onPress={() => router.push({ pathname: '/plan/new', params: { groupId } })}
-              />
-            </Inline>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="calendar-outline"
-              text="Nothing is coming up. Post an event, or a plan to vote on."
-            />
-          }
-        />
-      )}
-    </Loaded>
+            )}
+          </Loaded>
+        }
+      />
+      <Footer>
+        <Inline>
+          <Button
+            grow
+            label="New event"
+            onPress={() => router.push({ pathname: '/event/new', params: { groupId } })}
+          />
+          <Button
+            grow
+            kind="secondary"
+            label="New plan"
+            onPress={() => router.push({ pathname: '/plan/new', params: { groupId } })}
+          />
+        </Inline>
+      </Footer>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { paddingVertical: space.gap } });
