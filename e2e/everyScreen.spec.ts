@@ -28,7 +28,7 @@ function routeFiles() {
     .map((file) => file.replace('(tabs)/', '').replace(/(\/?index)?\.tsx$/, ''));
 }
 
-/** As a phone's text size setting does it: words grow, and icons and spacing stay. */
+/** As a phone's text size setting does it: words grow, headings up to 40 points, and icons and spacing stay. */
 function enlargeText(scale) {
   const words = [
     ...document.querySelectorAll(':is([dir=auto], [dir=auto] span):not([aria-hidden] *), input, textarea'),
@@ -41,8 +41,16 @@ function enlargeText(scale) {
       size: parseFloat(style.fontSize),
       line: parseFloat(style.lineHeight),
     }));
-  for (const { element, size, line } of words)
-    Object.assign(element.style, { fontSize: `${size * scale}px`, lineHeight: `${line * scale}px` });
+  for (const { element, size, line } of words) {
+    const growth = Math.min(scale, 40 / size);
+    Object.assign(element.style, { fontSize: `${size * growth}px`, lineHeight: `${line * growth}px` });
+  }
+}
+
+/** A browser has no font scale to report, so the app is told of a window that holds as few lines. */
+function shortenWindow(scale) {
+  Object.defineProperty(visualViewport, 'height', { value: innerHeight / scale });
+  visualViewport.dispatchEvent(new Event('resize'));
 }
 
 // The samples need a server on which nobody has signed up yet.
@@ -68,6 +76,7 @@ test('every screen opens, fits its window, and has nothing that axe finds seriou
       });
       visits.set(who, { page, settled: watchLoading(page) });
       await visits.get(who).settled();
+      if (textScale) await page.evaluate(shortenWindow, textScale);
       if (network) await page.route(({ pathname }) => !pathname.startsWith('/app/'), network);
     }
     const { page, settled } = visits.get(who);

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   small: { minHeight: MIN_TARGET, paddingHorizontal: 16 },
-  grow: { flexGrow: 1, flexBasis: 0, paddingHorizontal: space.gap },
+  grow: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch', paddingHorizontal: space.gap },
   label: { flexShrink: 1, textAlign: 'center' },
 });

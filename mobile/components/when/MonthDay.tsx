@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   day: { width: MIN_TARGET, alignItems: 'center', borderRadius: radius.pill },
   today: { backgroundColor: palette.divider },
   picked: { backgroundColor: palette.ink },
-  dots: { position: 'absolute', bottom: 7, flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
   dot: { width: 4, height: 4, borderRadius: radius.pill, backgroundColor: palette.ink },
   dotOnInk: { backgroundColor: palette.card },
 });
