@@ -27,10 +27,12 @@ interface Props {
   value: Point | null;
   /** Its cities are offered first. */
   countryCode: string | null;
+  /** Leaves out the line underneath. */
+  last?: boolean;
   onChange(home: Point | null): void;
 }
 
-export function HomeAreaField({ words, value, countryCode, onChange }: Props): ReactNode {
+export function HomeAreaField({ words, value, countryCode, last, onChange }: Props): ReactNode {
   const { title, empty, promise } = { ...HOME_WORDS, ...words };
   const cities = useRead(placesRead, {}).data?.cities ?? [];
   const [open, setOpen] = useState(false);
@@ -67,6 +69,7 @@ export function HomeAreaField({ words, value, countryCode, onChange }: Props): R
       <ListRow
         icon="location-outline"
         title={title}
+        last={last}
         caption={value ? areaName(value, cities) : empty}
         onPress={() => setOpen(true)}
       >

@@ -35,6 +35,7 @@ export function NearbyGroups(): ReactNode {
             {WHY_NO_DEVICE[device]} Pick a home area to see the groups around it.
           </Txt>
           <HomeAreaField
+            last
             words={{ empty: 'Search for a city' }}
             value={null}
             countryCode={countryCode}

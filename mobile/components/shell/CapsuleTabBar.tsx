@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
+    paddingHorizontal: 7,
     borderRadius: radius.pill,
     backgroundColor: palette.frost,
   },

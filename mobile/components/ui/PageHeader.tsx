@@ -30,6 +30,7 @@ export function PageHeader({
 const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TARGET,
+    alignContent: 'center',
     gap: space.gap,
     marginBottom: space.tight,
     paddingHorizontal: space.gutter,

@@ -8,7 +8,7 @@ import { hideToast, hostToasts, toastFor } from './toast';
 import { Txt } from './Txt';
 
 // Above the tab bar and pinned footers.
-const LIFT = 108;
+const LIFT = 128;
 
 /** `atTop` keeps a toast off an open sheet. */
 export function ToastHost({ atTop }: { atTop?: boolean }): ReactNode {
