@@ -152,6 +152,8 @@ test('no socket frame gives a server error, and the socket goes on working', asy
   for (const frame of [...spoiled, ...made, ...HOSTILE]) chat.socket.send(JSON.stringify(frame));
   expect((await chat.ask(valid)).type).toBe('message');
   const codes = new Set(chat.frames.map(({ code }) => code ?? 'ok'));
+  // Only some seeds reuse the id of someone else's message.
+  codes.delete('already_exists');
   expect([...codes].sort()).toEqual(['bad_input', 'not_found', 'ok']);
   chat.socket.close();
 });

@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { MAX_PHOTO_EDGE, MAX_WHOLE_PHOTO_MEGAPIXELS } from '@social-plans/core/photos';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { photoForm, plainPicture } from '../testing/photos';
@@ -16,8 +17,10 @@ const PEAK_FILE = join(folder, 'peak');
 let server, maya, sam, event;
 
 beforeAll(async () => {
-  const NODE_OPTIONS = `--import ${new URL('testing/notePeak.js', import.meta.url)}`;
-  server = await spawnServer(process.cwd(), { NODE_OPTIONS, PEAK_FILE });
+  const NODE_OPTIONS = ['capMemory', 'notePeak']
+    .map((name) => `--import ${pathToFileURL(join(import.meta.dirname, 'testing', `${name}.js`))}`)
+    .join(' ');
+  server = await spawnServer(process.cwd(), { NODE_OPTIONS, PEAK_FILE, CAP_BYTES: CAP_MB * 2 ** 20 });
   [maya, sam] = await Promise.all([signUp(server.url, 'Maya'), signUp(server.url, 'Sam')]);
   event = await hostEvent(maya);
 });
