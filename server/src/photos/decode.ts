@@ -6,7 +6,7 @@ import {
 } from '@social-plans/core/photos';
 import type { default as Sharp, Metadata } from 'sharp';
 import { Refusal, tooLarge } from '../http/refusals';
-import { shrinkApart } from './shrinkApart';
+import { FULL_JPEG, GROUND, shrinkApart } from './shrinkApart';
 
 const THUMBNAIL_SHORT_EDGE = 400;
 const PATIENCE = { seconds: 30 };
@@ -73,20 +73,14 @@ export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   return inTurn(async () => {
     // The app shrinks its photos itself, so they never need this.
     const isLarge = Math.max(header.width, header.height) > PHOTO_LONG_EDGE;
-    const source = isLarge
-      ? sharp((await shrinkApart(bytes, PATIENCE.seconds)) ?? refuseAsDamaged())
-      : original;
-    const { data: full, info } = await source
-      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .timeout(PATIENCE)
-      .toBuffer({ resolveWithObject: true })
-      .catch(refuseAsDamaged);
+    const full = isLarge
+      ? ((await shrinkApart(bytes, PATIENCE.seconds)) ?? refuseAsDamaged())
+      : await original.flatten(GROUND).jpeg(FULL_JPEG).timeout(PATIENCE).toBuffer().catch(refuseAsDamaged);
+    const { width, height } = await sharp(full).metadata();
     const thumbnail = await sharp(full)
       .resize(THUMBNAIL_SHORT_EDGE, THUMBNAIL_SHORT_EDGE, { fit: 'outside', withoutEnlargement: true })
       .jpeg({ quality: 75 })
       .toBuffer();
-    return { full, thumbnail, width: info.width, height: info.height };
+    return { full, thumbnail, width, height };
   });
 }

@@ -3,19 +3,23 @@ import modules from 'node:module';
 import { promisify } from 'node:util';
 import { PHOTO_LONG_EDGE } from '@social-plans/core/photos';
 
+export const GROUND = { background: 'white' };
+export const FULL_JPEG = { quality: 85 };
+
 const PROGRAM = `
 const sharp = require(process.argv[1]);
 sharp.concurrency(1);
 process.stdin.toArray().then(async (chunks) => {
-  const png = await sharp(Buffer.concat(chunks), { failOn: 'error', limitInputPixels: false, autoOrient: true })
+  const jpeg = await sharp(Buffer.concat(chunks), { failOn: 'error', limitInputPixels: false, autoOrient: true })
     .resize(${PHOTO_LONG_EDGE}, ${PHOTO_LONG_EDGE}, { fit: 'inside', withoutEnlargement: true })
-    .png({ compressionLevel: 0 })
+    .flatten(${JSON.stringify(GROUND)})
+    .jpeg(${JSON.stringify(FULL_JPEG)})
     .toBuffer();
-  process.stdout.write(png);
+  process.stdout.write(jpeg);
 });`;
 
 /**
- * Shrinks a large picture to an upright PNG in a process of its own. In the server's, the allocator would keep
+ * Shrinks a large picture to an upright JPEG in a process of its own. In the server's, the allocator would keep
  * what each decoding thread once used, which adds up to several times the largest picture. Null means that
  * the picture cannot be decoded in time.
  */

@@ -64,6 +64,18 @@ test('a photo with GPS data and a rotation tag comes back upright and without it
   }
 });
 
+test('a photo that has to be shrunk also comes back upright and without its metadata', async () => {
+  const member = await world.member('Maya');
+  const tagged = plainPicture(4096, 1024)
+    .withExif({ IFD0: { Artist: 'Maya' } })
+    .withMetadata({ orientation: 6 });
+  const { body } = await upload(member, await tagged.jpeg().toBuffer());
+  const { format, width, height, exif } = await sharp(
+    await member.get(`/photos/${body.storageId}`),
+  ).metadata();
+  expect([format, width, height, exif]).toEqual(['jpeg', 512, 2048, undefined]);
+});
+
 test('the long edge is at most 2048 px, and a small photo is not enlarged', async () => {
   const member = await world.member('Maya');
   for (const [width, height, format] of [
