@@ -173,6 +173,10 @@ test('the filters show what is needed and what is mine, and typed text outlives 
   await jo.post(`${path}/rsvp`, { value: 'maybe' });
   const page = await listOf(sam);
   await expect(page.getByText(/still needed · 1 unsure/)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Items covered' })).toHaveAttribute(
+    'aria-valuenow',
+    '1',
+  );
 
   await page.getByRole('radio', { name: /^Still needed/ }).click();
   await expect(page.getByText('Lemonade', { exact: true })).toBeHidden();
