@@ -65,8 +65,10 @@ function edgeDays({ startsAt, endsAt }: Span, timeZone: string): [first: string,
 export function spansByDay<Each extends Span>(spans: readonly Each[], timeZone: string): Map<string, Each[]> {
   const byDay = new Map<string, Each[]>();
   for (const span of [...spans].sort(bySoonest)) {
-    for (const day of daysFrom(...edgeDays(span, timeZone)))
-      byDay.set(day, [...(byDay.get(day) ?? []), span]);
+    for (const day of daysFrom(...edgeDays(span, timeZone))) {
+      if (!byDay.has(day)) byDay.set(day, []);
+      byDay.get(day)!.push(span);
+    }
   }
   return byDay;
 }

@@ -1,5 +1,5 @@
 import { plural } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import { shareOut, type Share } from '@social-plans/core/bring/shareOut';
 import { amountTitle } from '@social-plans/core/bring/wording';
 import type { BringItem } from '@social-plans/core/contract';

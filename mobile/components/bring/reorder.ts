@@ -1,4 +1,4 @@
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 
 interface Placed {
   id: string;

@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 import { toast } from '@/components/ui/toast';
-import type * as Overlays from './BringOverlay';
+import type { BringOverlay } from './BringOverlay';
 import type { Overlay } from './scope';
 
+interface Overlays {
+  BringOverlay: typeof BringOverlay;
+}
+
 /** Loads the sheets once the list is on screen, not at the first tap, which may come without a signal. */
-export function useOverlays(wanted: Overlay | null): typeof Overlays | undefined {
-  const [loaded, setLoaded] = useState<typeof Overlays>();
+export function useOverlays(wanted: Overlay | null): Overlays | undefined {
+  const [loaded, setLoaded] = useState<Overlays>();
   useEffect(() => {
     if (loaded) return;
     import('./BringOverlay').then(

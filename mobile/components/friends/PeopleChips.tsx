@@ -1,5 +1,5 @@
 import { searchByWords } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { Person } from '@social-plans/core/contract';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';

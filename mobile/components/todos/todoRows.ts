@@ -1,5 +1,5 @@
 import { DAY, toMillis } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { Todo, TodoList } from '@social-plans/core/contract';
 
 export type TodoRow =

@@ -1,5 +1,5 @@
 import { oneTapQuantity } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import { takesPart } from '@social-plans/core/bring/permissions';
 import { amountsText, midSentence } from '@social-plans/core/bring/wording';
 import type { BringItem, ParsedBody } from '@social-plans/core/contract';

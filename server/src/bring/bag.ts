@@ -1,6 +1,6 @@
 import { isoSpan } from '@social-plans/core';
 import { isInBag } from '@social-plans/core/bring/bag';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { Answer } from '@social-plans/core/contract';
 import { precompiled } from '../db/precompiled';
 import { versionCache } from '../events/versionCache';

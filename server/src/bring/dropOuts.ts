@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RsvpValue } from '@social-plans/core';
 import { dropOutText } from '@social-plans/core/bring/dropOuts';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { BringItem, BringList } from '@social-plans/core/contract';
 import type { Row } from '../db/tables';
 import { stateOf, type EventRow } from '../events/access';

@@ -1,5 +1,6 @@
 import { headcountOf, itemAmounts, type DishTag, type RsvpValue } from '@social-plans/core';
-import { groupedBy, inListOrder } from '@social-plans/core/bring/order';
+import { inListOrder } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { BringItem } from '@social-plans/core/contract';
 import type { Row } from '../db/tables';
 import { versionCache } from '../events/versionCache';

@@ -1,5 +1,5 @@
 import { dropOutText } from '@social-plans/core/bring/dropOuts';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { BringList } from '@social-plans/core/contract';
 import { LRUCache } from 'lru-cache';
 import { stateOf, type EventAccess } from '../events/access';

@@ -1,5 +1,5 @@
 import type { DishTag } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { Row } from '../db/tables';
 import type { Writer } from '../http/context';
 import { storedTags } from './items';

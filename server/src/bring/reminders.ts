@@ -1,6 +1,6 @@
 import { bringProgress, DAY, momentText } from '@social-plans/core';
 import { isInBag, reminderText, thingsToPack } from '@social-plans/core/bring/bag';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { EventRow } from '../events/access';
 import type { Writer } from '../http/context';
 import { notify } from '../inbox/notify';

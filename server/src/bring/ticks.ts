@@ -1,4 +1,4 @@
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { BringItem } from '@social-plans/core/contract';
 import type { Row } from '../db/tables';
 import { versionCache } from '../events/versionCache';

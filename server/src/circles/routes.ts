@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import { MAX_CIRCLES } from '@social-plans/core/circles';
 import { userById } from '../accounts/users';
 import { precompiled } from '../db/precompiled';

@@ -1,5 +1,5 @@
 import { toIso } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { Idea, Person } from '@social-plans/core/contract';
 import { PERSON_COLUMNS } from '../accounts/users';
 import type { ReadContext } from '../http/context';

@@ -1,5 +1,5 @@
 import { isoSpan } from '@social-plans/core';
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import type { TalliedPlan } from '@social-plans/core/contract';
 import { suggestedSlot, tallyOf, yetToAnswer } from '@social-plans/core/plans';
 import { PERSON_COLUMNS } from '../accounts/users';

@@ -1,4 +1,4 @@
-import { groupedBy } from '@social-plans/core/bring/order';
+import { groupedBy } from '@social-plans/core/groupedBy';
 import { released } from '@social-plans/core/todos';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Tables } from '../db/tables';

@@ -1,4 +1,5 @@
 import type { BringItem } from '../../contract';
+import { groupedBy } from '../../groupedBy';
 import { fold, tidyLine } from '../../text';
 import { oneTapQuantity } from '../amounts';
 import { readCopiedLine, readVolunteers, type CopiedLine } from './copiedLines';
@@ -26,12 +27,7 @@ export function isCopiedList(lines: readonly string[]): boolean {
 }
 
 function byLabel(items: readonly BringItem[]): Map<string, BringItem[]> {
-  const listed = new Map<string, BringItem[]>();
-  for (const item of items) {
-    const key = fold(copiedLabel(item.label));
-    listed.set(key, [...(listed.get(key) ?? []), item]);
-  }
-  return listed;
+  return groupedBy(items, ({ label }) => fold(copiedLabel(label)));
 }
 
 function ticksOf({ label, ticked }: CopiedLine): TickedName[] {
