@@ -1,22 +1,22 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MyBag } from '@/components/bag/MyBag';
 import { TodoBoard } from '@/components/todos/TodoBoard';
 import { TODO_VIEWS } from '@/components/todos/todoViews';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
+import { PageTabs } from '@/components/ui/PageTabs';
 import { space } from '@/constants/theme';
 import { fireTestPush } from '@/services/pushGateway';
 
+const VIEWS = Object.entries(TODO_VIEWS);
+const TABS = [{ key: 'bag', label: 'My bag' }, ...VIEWS.map(([key, { label }]) => ({ key, label }))];
+
 export default function TodosPage(): ReactNode {
   const params = useLocalSearchParams<{ view?: string }>();
-  const views = Object.entries(TODO_VIEWS);
-  const [shownName, shown] = views.find(([name]) => name === params.view) ?? [];
-  const show = (view: string): void => router.setParams({ view });
+  const [shownName = 'bag', shown] = VIEWS.find(([name]) => name === params.view) ?? [];
   return (
     <Page>
       <PageHeader title="To-dos">
@@ -25,19 +25,7 @@ export default function TodosPage(): ReactNode {
         )}
       </PageHeader>
       <View style={styles.views}>
-        <ChipRow scrolls role="tablist">
-          <Chip role="tab" label="My bag" selected={!shown} light onPress={() => show('bag')} />
-          {views.map(([name, { label }]) => (
-            <Chip
-              key={name}
-              role="tab"
-              label={label}
-              selected={name === shownName}
-              light
-              onPress={() => show(name)}
-            />
-          ))}
-        </ChipRow>
+        <PageTabs tabs={TABS} shownKey={shownName} parameter="view" />
       </View>
       {shown ? <TodoBoard key={shownName} view={shown} /> : <MyBag />}
     </Page>

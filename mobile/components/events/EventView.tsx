@@ -1,11 +1,9 @@
 import type { EventDetail } from '@social-plans/core/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ShareEventDisc } from '@/components/eventLinks/ShareEventDisc';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { DetailBody } from '@/components/ui/DetailBody';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { PageTabs } from '@/components/ui/PageTabs';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { EVENT_TABS } from './eventTabs';
@@ -25,20 +23,7 @@ export function EventView({ stored, tab }: { stored: EventDetail; tab: string | 
         back={me.kind !== 'guest'}
         action={<ShareEventDisc event={event} />}
       >
-        {!event.outline && (
-          <ChipRow scrolls role="tablist">
-            {EVENT_TABS.map(({ key, label }) => (
-              <Chip
-                key={key}
-                light
-                role="tab"
-                label={label}
-                selected={key === shown.key}
-                onPress={() => router.setParams({ tab: key })}
-              />
-            ))}
-          </ChipRow>
-        )}
+        {!event.outline && <PageTabs tabs={EVENT_TABS} shownKey={shown.key} />}
       </DetailHeader>
       <DetailBody>
         {event.outline ? <OutlineOfEvent event={event} /> : <shown.Content key={event.id} event={event} />}

@@ -7,11 +7,10 @@ import { useUnreadMessages } from '@/components/chat/useUnreadMessages';
 import { GroupEvents } from '@/components/events/GroupEvents';
 import { GroupIdeas } from '@/components/ideas/GroupIdeas';
 import { GroupLists } from '@/components/todos/GroupLists';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { DetailBody } from '@/components/ui/DetailBody';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { PageTabs } from '@/components/ui/PageTabs';
 import { AboutTab } from './AboutTab';
 import { MembersTab } from './MembersTab';
 
@@ -49,20 +48,7 @@ export function GroupView({ group, tab }: { group: Group; tab: string | undefine
           )
         }
       >
-        {myRole && (
-          <ChipRow scrolls role="tablist">
-            {GROUP_TABS.map(({ key, label }) => (
-              <Chip
-                light
-                key={key}
-                role="tab"
-                label={label}
-                selected={key === shown.key}
-                onPress={() => router.setParams({ tab: key })}
-              />
-            ))}
-          </ChipRow>
-        )}
+        {myRole && <PageTabs tabs={GROUP_TABS} shownKey={shown.key} />}
       </DetailHeader>
       <DetailBody>{shown.show(group)}</DetailBody>
     </>
