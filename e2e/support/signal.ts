@@ -10,7 +10,7 @@ export async function stored(page, ...texts) {
   );
 }
 
-export const offlineBanner = (page) => page.getByText('Offline — changes will sync');
+const offlineBanner = (page) => page.getByText('Offline — changes will sync');
 
 /** The signal goes and the app restarts. */
 export async function restartOffline(page) {

@@ -1,0 +1,37 @@
+export default {
+  // The shape of an exported function's argument or result is exported with it.
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    '.': {
+      // Found by listing their folder, or started as processes of their own.
+      entry: ['bench/scenarios/*.ts', 'bench/{bareServer,reportUsage}.js', 'scripts/holidays.ts'],
+      // Tests, scripts and benchmarks use the server's own copies.
+      ignoreDependencies: ['@social-plans/core', 'ical.js', 'kysely', 'pg', 'ws'],
+      ignoreBinaries: ['jest'],
+    },
+    // Sets the version of moment under moment-timezone.
+    core: { ignoreDependencies: ['moment'] },
+    server: {
+      entry: ['src/guards/testing/*.js'],
+      // Holds Fastify's copy at a version that runs on Node 20.
+      ignoreDependencies: ['light-my-request'],
+    },
+    mobile: {
+      entry: [
+        'entry{,.web}.ts',
+        '**/*.web.{ts,tsx}',
+        'web/*.ts',
+        '{babel,metro}.config.js',
+        'store/testing/simulation/worker.ts',
+      ],
+      ignoreDependencies: [
+        // The simulation uses the server's own copies.
+        ...['kysely', 'ws'],
+        // Other libraries bring or need these, and set their versions.
+        ...['babel-jest', 'color', 'expo-modules-core', 'react-native-worklets'],
+        // knip assumes it in every Expo app.
+        'expo-updates',
+      ],
+    },
+  },
+};
