@@ -3,9 +3,10 @@ import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
+import { UnderBanner } from '@/components/ui/underBanner';
 import { palette, space } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 
@@ -36,9 +37,7 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
           )}
         </View>
       )}
-      <SafeAreaInsetsContext value={showing ? { ...insets, top: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
+      <UnderBanner value={showing}>{children}</UnderBanner>
     </View>
   );
 }

@@ -1,12 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
+import { UnderBanner } from './underBanner';
 
 /** The ground of every screen: clear of the status bar, and a centred column in a wide window. */
 export function Page({ children, ground }: { children: ReactNode; ground?: 'card' | 'night' }): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const top = use(UnderBanner) ? 0 : insets.top;
   return (
     <View style={[styles.page, ground && { backgroundColor: palette[ground] }]}>
       {!ground && <LinearGradient colors={palette.page} style={StyleSheet.absoluteFill} />}
