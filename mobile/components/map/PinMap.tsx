@@ -24,6 +24,8 @@ export function PinMap(props: PinMapProps): ReactNode {
           longitudeDelta: Math.min(lngSpan, 180),
         }}
         toolbarEnabled={false}
+        // A map that only shows a place leaves drags to the page around it.
+        scrollEnabled={Boolean(props.onPick)}
         style={StyleSheet.absoluteFill}
       >
         {props.pins.map((pin) => (
