@@ -62,7 +62,9 @@ export function changeSchema<Result>(
   { DATABASE_URL }: Settings,
   work: (tx: Transaction<Tables>) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (tx) => {
+  // At a stricter level, a process that waited for the lock would not see the tables made meanwhile.
+  const transaction = DATABASE_URL ? db.transaction().setIsolationLevel('read committed') : db.transaction();
+  return transaction.execute(async (tx) => {
     if (DATABASE_URL) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
     return work(tx);
   });

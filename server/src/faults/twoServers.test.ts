@@ -21,9 +21,12 @@ async function twoProcesses(context) {
 describe.runIf(postgresUrl)('two servers on one PostgreSQL and one photo folder', () => {
   const world = testWorld();
 
-  test('can start at the same moment on an empty database', async ({ onTestFinished }) => {
+  test('can start at the same moment on an empty database, whatever its default isolation', async ({
+    onTestFinished,
+  }) => {
     const { variables, discard } = await scratchStorage();
     onTestFinished(discard);
+    variables.DATABASE_URL += `?options=${encodeURIComponent('-c default_transaction_isolation=serializable')}`;
     const databases = await Promise.all([1, 2, 3, 4].map(() => openDatabase(readSettings(variables))));
     for (const { db, close } of databases) {
       expect(await db.selectFrom('messages').selectAll().execute()).toEqual([]);
