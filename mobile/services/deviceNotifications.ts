@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { PushMessage } from './pushGateway';
-import type { Reminder } from './reminders';
+import type { PushMessage, Reminder } from './pushMessage';
 
 const CHANNEL = 'reminders';
 const ASKED_KEY = 'askedToNotify';

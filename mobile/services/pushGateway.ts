@@ -1,11 +1,5 @@
 import { onNotificationArrived } from './deviceNotifications';
-
-export interface PushMessage {
-  title: string;
-  body: string;
-  /** The app page that it is about. */
-  path: string;
-}
+import type { PushMessage } from './pushMessage';
 
 export interface PushGateway {
   register(token: string): Promise<void>;

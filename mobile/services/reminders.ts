@@ -2,16 +2,10 @@ import { clockText } from '@social-plans/core';
 import { reminderText, reminderTime, thingsToPack } from '@social-plans/core/bring/bag';
 import type { Answer, EventSummary } from '@social-plans/core/contract';
 import { replaceScheduled } from './deviceNotifications';
-import type { PushMessage } from './pushGateway';
+import type { Reminder } from './pushMessage';
 
 // iOS keeps 64 scheduled notifications.
 const MOST_REMINDERS = 60;
-
-export interface Reminder extends PushMessage {
-  at: number;
-  /** I bring something, which is the one reason to ask for the permission to notify. */
-  bringing: boolean;
-}
 
 interface ReminderSources {
   bag: Answer<'GET /bag'>['events'];

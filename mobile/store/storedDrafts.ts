@@ -1,10 +1,10 @@
 import { removeKeys, storedKeys, type KeyValueStorage } from './device';
 
-/** One user's unsent chat messages, by group. */
+/** One user's typed and unsent text, by where it was typed: a group's chat or an event's bring list. */
 export interface StoredDrafts {
-  load<Draft>(groupId: string): Promise<Draft | null>;
+  load<Draft>(place: string): Promise<Draft | null>;
   /** Null removes it. Never fails: on a full disk a draft lasts until the app is closed. */
-  save(groupId: string, draft: object | null): Promise<void>;
+  save(place: string, draft: object | null): Promise<void>;
   clearStored(): Promise<void>;
   close(): void;
 }
@@ -13,10 +13,10 @@ export function storedDrafts(storage: KeyValueStorage, userId: string): StoredDr
   const prefix = `draft:${userId}:`;
   let closed = false;
   return {
-    load: async (groupId) => JSON.parse((await storage.getItem(prefix + groupId)) ?? 'null'),
-    async save(groupId, draft) {
+    load: async (place) => JSON.parse((await storage.getItem(prefix + place)) ?? 'null'),
+    async save(place, draft) {
       if (closed) return;
-      const key = prefix + groupId;
+      const key = prefix + place;
       const saving = draft ? storage.setItem(key, JSON.stringify(draft)) : removeKeys(storage, [key]);
       await saving.catch(() => undefined);
     },
