@@ -52,12 +52,16 @@ export interface WallSpan {
   endDay?: string;
 }
 
+/** When a zone's clocks show what UTC's show at `wallClock`. moment's own parsing of text is far slower. */
+function fromWallClock(wallClock: number, timeZone: string): string {
+  return toIso(moment.tz(moment.utc(wallClock).toArray(), timeZone).valueOf());
+}
+
 export function fromWallSpan({ day, start, end, endDay }: WallSpan, timeZone: string): Span {
-  const overnight = end <= start ? 1 : 0;
-  const lastDay = endDay ?? moment.utc(day).add(overnight, 'day').format('YYYY-MM-DD');
+  const overnight = !endDay && end <= start ? DAY : 0;
   return {
-    startsAt: moment.tz(`${day}T${start}`, timeZone).toISOString(),
-    endsAt: moment.tz(`${lastDay}T${end}`, timeZone).toISOString(),
+    startsAt: fromWallClock(Date.parse(`${day}T${start}Z`), timeZone),
+    endsAt: fromWallClock(Date.parse(`${endDay ?? day}T${end}Z`) + overnight, timeZone),
   };
 }
 
