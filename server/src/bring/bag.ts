@@ -46,9 +46,9 @@ export async function bagOf(ctx: ReadContext): Promise<Answer<'GET /bag'>> {
 
   return {
     events: events.map(({ rsvp, ...event }) => ({
+      myRsvp: rsvp,
       ...event,
       ...isoSpan(event),
-      myRsvp: rsvp,
       items: withTicksOf(
         me.id,
         lists.get(event.id)!.items.filter((item) => isInBag(item, me.id, rsvp)),

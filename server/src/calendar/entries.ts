@@ -86,7 +86,7 @@ const SOURCES: [CalendarEntry['kind'], Source][] = [
 export async function entriesWithin({ db, me }: ReadContext, span: Span<number>): Promise<CalendarEntry[]> {
   const scope = { ...span, userId: me.id };
   const found = await Promise.all(
-    SOURCES.map(async ([kind, source]) => (await source(db, scope)).map((row) => ({ ...row, kind }))),
+    SOURCES.map(async ([kind, source]) => (await source(db, scope)).map((row) => ({ kind, ...row }))),
   );
   return found
     .flat()

@@ -50,7 +50,7 @@ export async function chatsOf(db: Db, userId: string): Promise<ChatSummary[]> {
   return rows
     .map((row) => {
       const lastMessage = lastByGroup.get(row.groupId) ?? null;
-      return { ...row, lastMessage, activeAt: lastMessage ? Date.parse(lastMessage.createdAt) : row.since };
+      return { lastMessage, ...row, activeAt: lastMessage ? Date.parse(lastMessage.createdAt) : row.since };
     })
     .sort((a, b) => b.activeAt - a.activeAt);
 }

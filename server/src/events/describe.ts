@@ -10,8 +10,8 @@ function describeGuest(row: GuestWithName, viewerId: string, canManage: boolean)
   const { diets, dietsShared, kind, via, ...guest } = row;
   const showDiets = canManage || guest.userId === viewerId;
   return {
-    ...guest,
     hasAccount: kind !== 'guest',
+    ...guest,
     ...(showDiets && { diets: JSON.parse(diets) as Diet[], dietsShared: dietsShared === 1 }),
     ...(canManage && { cameByLink: via === 'link' }),
   };

@@ -122,7 +122,7 @@ export async function pageOfGroupEvents(
     positionOf: (event) => [event.startsAt, event.id],
   });
   return {
-    events: rows.map((row) => ({ ...row, ...isoSpan(row), host: row, myRsvp: row.rsvp })),
+    events: rows.map((row) => ({ host: row, ...row, ...isoSpan(row), myRsvp: row.rsvp })),
     nextCursor,
   };
 }

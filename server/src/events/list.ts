@@ -74,10 +74,10 @@ export async function pageOfEvents(
 
   const [turnout, bring] = await Promise.all([currentTurnout(ctx, rows), bringSummaries(ctx, rows, me.id)]);
   const events = rows.map(({ userId, displayName, photoUrl, rsvp, ...event }) => ({
+    host: { userId, displayName, photoUrl },
     ...event,
     ...isoSpan(event),
     ...(turnout.get(event.id) ?? { faces: [], headcount: 0 }),
-    host: { userId, displayName, photoUrl },
     canManage: event.managerId === me.id,
     state: stateOf(event, now),
     myRsvp: rsvp,

@@ -97,7 +97,7 @@ export async function groupsNear(ctx: Reader, query: ParsedQuery<'GET /groups'>)
       .execute(),
   ]);
   return [...nearer, ...newestOfFarthest]
-    .map((group) => ({ ...group, distanceKm: distanceKm(query, group) }))
+    .map((group) => ({ distanceKm: distanceKm(query, group), ...group }))
     .sort((a, b) => a.distanceKm - b.distanceKm || b.memberCount - a.memberCount)
     .slice(0, MAX_NEARBY_GROUPS);
 }

@@ -57,8 +57,8 @@ export async function describeIdeas(
     const likers = likes.get(row.id) ?? [];
     const knowsAudience = row.groupId !== null || row.authorId === ctx.me.id;
     return {
-      ...row,
       author: row,
+      ...row,
       audienceType: knowsAudience ? row.audienceType : null,
       audienceId: knowsAudience ? (row.groupId ?? row.circleId) : null,
       expiresAt: toIso(row.expiresAt),

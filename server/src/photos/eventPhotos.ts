@@ -29,7 +29,7 @@ function namedPhotosOf(
 }
 
 function describePhoto(photo: NamedPhoto): EventPhoto {
-  return { ...photo, storageId: photo.id, eventId: photo.parentId, createdAt: toIso(photo.addedAt) };
+  return { storageId: photo.id, ...photo, eventId: photo.parentId, createdAt: toIso(photo.addedAt) };
 }
 
 export async function hintPhotosChanged(ctx: Writer, eventId: string): Promise<void> {

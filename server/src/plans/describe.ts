@@ -40,15 +40,15 @@ export async function describePlans({ db, now }: Reader, plans: PlanRow[]): Prom
   return plans.map((plan) => {
     const people = peopleIn.get(plan.id) ?? [];
     const slots = (slotsIn.get(plan.id) ?? []).map((slot) => ({
+      votes: votesOn.get(slot.id) ?? [],
       ...slot,
       ...isoSpan(slot),
-      votes: votesOn.get(slot.id) ?? [],
     }));
     return {
-      ...plan,
       people,
+      ...plan,
       inviteeIds: people.map(({ userId }) => userId).filter((userId) => userId !== plan.organizerId),
-      slots: slots.map((slot) => ({ ...slot, tally: tallyOf(slot, people.length) })),
+      slots: slots.map((slot) => ({ tally: tallyOf(slot, people.length), ...slot })),
       suggestedSlotId: suggestedSlot(slots, now)?.id ?? null,
       unansweredIds: yetToAnswer(people, slots, now).map(({ userId }) => userId),
     };

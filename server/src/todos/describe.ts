@@ -18,8 +18,8 @@ async function describeTodos({ db }: Reader, rows: TodoRow[]): Promise<Todo[]> {
     .execute();
   const people = new Map(found.map((person) => [person.userId, person]));
   return rows.map((row) => ({
-    ...row,
     creator: people.get(row.creatorId)!,
+    ...row,
     assignee: row.assigneeId ? people.get(row.assigneeId)! : null,
     dueAt: row.dueAt === null ? null : toIso(row.dueAt),
     doneAt: row.doneAt === null ? null : toIso(row.doneAt),
