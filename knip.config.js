@@ -20,7 +20,7 @@ export default {
       entry: [
         'entry{,.web}.ts',
         '**/*.web.{ts,tsx}',
-        'web/*.ts',
+        'web/*.{js,ts}',
         '{babel,metro}.config.js',
         'store/testing/simulation/worker.ts',
       ],

@@ -40,3 +40,12 @@ test('Home reopens with stored content before any reply, and the offline set wai
   await expect.poll(() => unanswered.join()).toContain('/feed');
   expect(unanswered.join()).not.toContain('/circles');
 });
+
+test('a page whose script cannot be fetched says so, and opens on another try', async ({ member, open }) => {
+  const page = await open(await member('Maya'), '/', { serviceWorkers: 'block' });
+  await page.route('**/calendar-*.js', (route) => route.abort(), { times: 1 });
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByText('This page needs a connection the first time.')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('tab', { name: 'Agenda' })).toBeVisible();
+});
